@@ -1,0 +1,3 @@
+export const useReminderUpkeep = () => {};
+
+export default useReminderUpkeep;

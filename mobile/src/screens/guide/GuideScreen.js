@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+const GuideScreen = () => <Text>Guide</Text>;
+
+export default GuideScreen;

@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+const ReminderEditorScreen = () => <Text>ReminderEditor</Text>;
+
+export default ReminderEditorScreen;

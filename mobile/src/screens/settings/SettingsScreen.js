@@ -1,0 +1,5 @@
+import { Text } from 'react-native';
+
+const SettingsScreen = () => <Text>Settings</Text>;
+
+export default SettingsScreen;
