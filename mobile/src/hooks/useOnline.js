@@ -1,0 +1,3 @@
+import { useNetworkStore } from '../state/networkStore';
+
+export const useOnline = () => useNetworkStore((network) => network.online);

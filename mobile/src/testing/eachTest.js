@@ -1,0 +1,5 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeEach(() => jest.clearAllMocks());
