@@ -15,6 +15,7 @@ export async function up(db) {
     table.text('store_id').notNullable();
     table.text('status').notNullable();
     table.text('listing_id');
+    table.text('ref');
     table.text('title');
     table.text('url');
     table.integer('price');
@@ -23,9 +24,10 @@ export async function up(db) {
     table.integer('in_stock');
     table.text('delivery');
     table.bigint('fetched_at').notNullable();
+    table.bigint('written_at').notNullable();
     table.bigint('expires_at').notNullable().index();
     table.primary(['product_id', 'area', 'store_id']);
-    table.index(['area', 'fetched_at']);
+    table.index(['area', 'written_at']);
   });
 
   // The store's own reference for a product, which saves a search the next time.
@@ -33,6 +35,7 @@ export async function up(db) {
     table.text('product_id').notNullable();
     table.text('store_id').notNullable();
     table.text('ref').notNullable();
+    table.bigint('found_at').notNullable();
     table.primary(['product_id', 'store_id']);
   });
 

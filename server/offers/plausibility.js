@@ -1,0 +1,19 @@
+import { isPlausiblePrice } from '../matching/index.js';
+
+/**
+ * The finding, or `unconfirmed` if its price is implausible beside its MRP and the other stores'
+ * prices. This is decided each time prices are shown, never stored, so that a wrong price which
+ * happened to arrive first cannot shut the right ones out.
+ */
+export function vetted(finding, findings, product, catalogue) {
+  const { store, record } = finding;
+  if (!record) return finding;
+  const others = [];
+  for (const other of findings) {
+    if (other.record && other.store !== store) others.push(other.record.price);
+  }
+  const trusted =
+    isPlausiblePrice({ price: record.price, mrp: record.mrp, others }) ||
+    catalogue.isLinked(product, store.id, record.listingId);
+  return trusted ? finding : { store, status: 'unconfirmed', held: record };
+}
