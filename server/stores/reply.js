@@ -1,0 +1,69 @@
+import { parseRupees } from '../../rules/money.js';
+import { StoreError } from './errors.js';
+
+const MAX_ROWS = 300;
+
+export const badReply = (message) => new StoreError('bad_reply', message);
+
+export const wrongLocation = () =>
+  new StoreError('wrong_location', 'The store answered for another location.');
+
+/** Throws unless a reply holds `what` in the expected shape. */
+export function expectIn(what, holds) {
+  if (!holds) throw badReply(`The reply has no readable ${what}.`);
+}
+
+/** The rows of a reply. A missing list is a failure; only an empty one means "no results". */
+export function listOf(rows) {
+  expectIn('list of products', Array.isArray(rows));
+  return rows.slice(0, MAX_ROWS);
+}
+
+/** Reads each row into a draft listing. One odd row becomes null and spoils no other. */
+export function readRows(rows, read) {
+  return listOf(rows).map((row) => {
+    try {
+      return read(row);
+    } catch {
+      return null;
+    }
+  });
+}
+
+/** Paise from rupees. NaN marks an unreadable amount, since a null price says "there is none". */
+export const fromRupees = (value) => parseRupees(value) ?? NaN;
+
+/** A yes or no as stores write it, or undefined if the value is neither. */
+export function flag(value) {
+  if ([true, 1, '1'].includes(value)) return true;
+  return [false, 0, '0'].includes(value) ? false : undefined;
+}
+
+/** Whether a status word is one of `words`, or undefined if there is no such word. */
+export const isOneOf = (status, ...words) =>
+  typeof status === 'string' && status !== '' ? words.includes(status) : undefined;
+
+/** An id or slug that is safe as one part of a URL's path, or undefined. */
+export function pathPart(value) {
+  const text = Number.isSafeInteger(value) ? String(value) : value;
+  const isSafe = typeof text === 'string' && /^\w[^\s/\\?#\p{C}]{0,299}$/u.test(text);
+  return isSafe ? text : undefined;
+}
+
+/** `base` with a path that a store gave, or null if that is not a path. */
+export const under = (base, path) =>
+  typeof path === 'string' && path.startsWith('/') ? base + path : null;
+
+export function withQuery(address, parameters) {
+  // Flipkart does not read "+" as a space, and every store reads "%20".
+  return `${address}?${String(new URLSearchParams(parameters)).replaceAll('+', '%20')}`;
+}
+
+/**
+ * Throws if a reply names a PIN whose first `digits` are not those of `place`. Three digits are a
+ * sorting district, which is as close as a store's own name for a point on the map can be held to.
+ */
+export function expectPin(named, place, digits = 6) {
+  if (named == null || named === '') return;
+  if (String(named).slice(0, digits) !== place.pin.slice(0, digits)) throw wrongLocation();
+}
