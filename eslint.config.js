@@ -11,7 +11,10 @@ export default defineConfig([
     files: ['mobile/**/*.test.js', 'mobile/**/testing/**', 'mobile/jest.*.js'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
-  { ignores: ['mobile/**', 'rules/**'], languageOptions: { globals: globals.nodeBuiltin } },
+  {
+    ignores: ['mobile/**', 'rules/!(*.test).js'],
+    languageOptions: { globals: globals.nodeBuiltin },
+  },
   // Browser tests and benchmarks pass functions into the page.
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
   {
