@@ -7,6 +7,8 @@ import { StoreError } from '../errors.js';
 import { SHOPPER_WAIT_MS, createLedger } from './ledger.js';
 
 const BACKGROUND_WAIT_MS = 60_000;
+// About as many as the default budget can serve in that time.
+const MIN_BACKGROUND_QUEUE = 10;
 const PAUSE_REASONS = { blocked: 'refused us', throttled: 'asked us to slow down' };
 
 /**
@@ -18,6 +20,7 @@ export function createBudget({ storeId, budget, origin, db }) {
   const ledger = createLedger(budget);
   const shared = createSharedRecord(db, `budget:${storeId}`);
   const backgroundQueue = new PQueue({ concurrency: 1 });
+  const backgroundLimit = Math.max(budget.queue, MIN_BACKGROUND_QUEUE);
   const closing = new AbortController();
   setMaxListeners(0, closing.signal);
 
@@ -67,7 +70,7 @@ export function createBudget({ storeId, budget, origin, db }) {
       const outcome = await attempt(step);
       if (!outcome.retryInMs) return outcome;
     }
-    if (backgroundQueue.size + backgroundQueue.pending >= budget.queue) {
+    if (backgroundQueue.size + backgroundQueue.pending >= backgroundLimit) {
       throw busy('its background queue is full');
     }
     const deadline = Date.now() + BACKGROUND_WAIT_MS;

@@ -9,10 +9,12 @@ const REFUSED = { kind: 'credentials', message: 'The store keeps refusing its ow
 /** One setback may be retried at once. After that the wait doubles, up to a minute. */
 const backOffMs = (count) => (count < 2 ? 0 : Math.min(MINUTE_MS, 2 ** (count - 1) * 1000));
 
+// Shoppers wait for the one fetch, so it must never sit in the background queue.
+const urgent = (arg) => (arg?.priority === 'background' ? { ...arg, priority: 'shopper' } : arg);
+
 /**
  * A token that is fetched once for all requests and servers, and renewed shortly before it expires.
- * `fetchToken(...args)` gives `{ value, ttlMs }`. Everyone waits for the one fetch, so it should be
- * made at a shopper's priority.
+ * `fetchToken(...args)` gives `{ value, ttlMs }`.
  */
 export function createTokenCache({ state, key, fetchToken }) {
   const setbackKey = `${key}:setbacks`;
@@ -37,7 +39,7 @@ export function createTokenCache({ state, key, fetchToken }) {
 
     let fetched;
     try {
-      fetched = await fetchToken(...args);
+      fetched = await fetchToken(...args.map(urgent));
     } catch (error) {
       if (error instanceof StoreError && !NOT_SENT.includes(error.kind)) {
         await noteSetback(setback, error);
@@ -75,7 +77,9 @@ export function createTokenCache({ state, key, fetchToken }) {
 
     /** Marks a token that the store refused. One that has been replaced already changes nothing. */
     invalidate(value) {
-      if (isDeepStrictEqual(current?.value, value)) refused = value;
+      if (!isDeepStrictEqual(current?.value, value)) return;
+      refused = value;
+      current = undefined;
     },
   };
 }
