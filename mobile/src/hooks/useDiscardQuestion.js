@@ -1,0 +1,28 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+/** Holds back any way out of a screen while it has `unsaved` changes, so that it can ask first. */
+export function useDiscardQuestion(unsaved) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  const finished = useRef(false);
+
+  usePreventRemove(unsaved, ({ data: { action } }) => {
+    if (finished.current) navigation.dispatch(action);
+    else setHeldAction(action);
+  });
+
+  return {
+    asking: heldAction !== null,
+    stay: () => setHeldAction(null),
+    discard: () => {
+      setHeldAction(null);
+      navigation.dispatch(heldAction);
+    },
+    /** Leaves without the question. */
+    finish: () => {
+      finished.current = true;
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  };
+}

@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { getTrackingStatus } from '../services/tracking';
+import { useWhenActive } from './useWhenActive';
+
+/** Read again on each return, since it changes on other screens and in the system's settings. */
+export function useTrackingStatus() {
+  const [status, setStatus] = useState(null);
+  const refresh = useCallback(() => {
+    getTrackingStatus().then(setStatus);
+  }, []);
+
+  useFocusEffect(refresh);
+  useWhenActive(refresh);
+
+  return status;
+}

@@ -1,0 +1,36 @@
+// Reminders follow the phone's own clock: times are "HH:mm" and dates "YYYY-MM-DD", with no zone.
+
+/** Day 1 is Monday and day 7 is Sunday. */
+export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+
+const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+export const dayName = (day) => DAY_NAMES[day - 1];
+export const shortDayName = (day) => dayName(day).slice(0, 3);
+export const dayOfWeek = (moment) => moment.getDay() || 7;
+
+const twoDigits = (number) => String(number).padStart(2, '0');
+
+export const timeOf = (moment) =>
+  `${twoDigits(moment.getHours())}:${twoDigits(moment.getMinutes())}`;
+
+export const dateOf = (moment) =>
+  `${moment.getFullYear()}-${twoDigits(moment.getMonth() + 1)}-${twoDigits(moment.getDate())}`;
+
+export function hourAndMinute(time) {
+  const [hour, minute] = time.split(':').map(Number);
+  return { hour, minute };
+}
+
+/** The moment of `time` on the day that is `daysLater` than `date`. */
+export function momentAt(date, time = '00:00', daysLater = 0) {
+  const [year, month, day] = date.split('-').map(Number);
+  const { hour, minute } = hourAndMinute(time);
+  return new Date(year, month - 1, day + daysLater, hour, minute);
+}
+
+export const dateLabel = (date) =>
+  momentAt(date).toLocaleDateString('en-IN', { day: 'numeric', month: 'short', year: 'numeric' });
+
+export const daysLabel = (days) =>
+  days.length === EVERY_DAY.length ? 'Every day' : days.map(shortDayName).join(', ');
