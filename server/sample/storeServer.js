@@ -50,8 +50,7 @@ export async function startStoreServer({ storeId, wire, shelf, geography, delayM
     recordOrder: (tool) => record(state.orders, tool),
   });
 
-  // In production mode Express answers a malformed body with its status, and no stack trace.
-  const app = express().set('env', 'production').disable('etag').disable('x-powered-by');
+  const app = express().disable('etag').disable('x-powered-by');
   app.use((request, response, next) => {
     state.callCount += 1;
     record(state.calls, { at: Date.now(), method: request.method, path: request.path });
@@ -68,6 +67,10 @@ export async function startStoreServer({ storeId, wire, shelf, geography, delayM
     );
   }
   app.use((request, response) => response.status(404).type('text').send('Not found'));
+  // A malformed or abandoned request is the caller's fault, and is not worth a stack trace.
+  app.use((error, request, response, next) =>
+    error.status < 500 ? response.sendStatus(error.status) : next(error),
+  );
 
   // Idle connections are left to the client to close, so that none is reset as it is reused.
   const server = createServer({ keepAliveTimeout: 0 }, app);
