@@ -1,0 +1,40 @@
+import { setTimeout as pause } from 'node:timers/promises';
+import { isPostgres } from '../db/index.js';
+
+export const BATCH_ROWS = 500;
+const MIN_GAP_MS = 10;
+
+export function* chunks(items, size = BATCH_ROWS) {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** Inserts rows that all have the same keys. Knex's own form for SQLite is several times slower. */
+export async function insertRows(trx, table, rows) {
+  for (const batch of chunks(rows)) {
+    const columns = Object.keys(batch[0]);
+    const tuple = `(${columns.map(() => '?').join()})`;
+    const names = columns.map((column) => `"${column}"`).join();
+    const values = [];
+    for (const row of batch) for (const column of columns) values.push(row[column] ?? null);
+    await trx.raw(`insert into "${table}" (${names}) values ${batch.map(() => tuple)}`, values);
+  }
+}
+
+/**
+ * Runs one of a long series of writes. SQLite has one writer at a time and no queue, so the gap
+ * afterwards is what lets a running server in.
+ */
+export async function writeAndGiveWay(db, write) {
+  const started = performance.now();
+  await db.transaction(write);
+  if (!isPostgres(db)) await pause(Math.max(MIN_GAP_MS, (performance.now() - started) / 2));
+}
+
+/** Deletes positions 0 to `count` of the rows that match `owner`, a batch at a time. */
+export async function deleteInBatches(db, table, owner, count) {
+  for (let end = BATCH_ROWS * 2; end < count + BATCH_ROWS * 2; end += BATCH_ROWS * 2) {
+    await writeAndGiveWay(db, (trx) =>
+      trx(table).where(owner).where('position', '<', end).delete(),
+    );
+  }
+}

@@ -1,0 +1,154 @@
+import { readListing } from '../matching/index.js';
+import { entryFromListing, entryToRow, matchKeys } from './entries.js';
+import { createShelf } from './shelf.js';
+import { compareWithEntry, entriesCompare } from './verdicts.js';
+
+const MAX_DOUBTS = 3;
+const AMBIGUOUS = 'it matches more than one product';
+
+const isStarter = (entry) => entry.source.storeId === null;
+
+/**
+ * Decides which product each listing is, making products where there is none. The catalogue itself
+ * is left alone: what would change is collected for `draft()`.
+ *
+ * A listing is `{ id, title, brand, pack, barcodes, categoryId, isMedicine, imageUrl?, servings? }`.
+ */
+export function createGrouping({ shelf, decisions }) {
+  const fresh = createShelf({ firstRank: shelf.entries.length, partsKept: 1 });
+  const products = [];
+  const merges = new Map();
+  const barcodes = new Map();
+
+  /** Follows this draft's merges as well as the catalogue's. */
+  function resolve(entry) {
+    const next = merges.has(entry) ? merges.get(entry) : shelf.resolve(entry);
+    return next && next !== entry ? resolve(next) : entry;
+  }
+
+  const ownerOf = (code) => resolve(barcodes.get(code)?.entry ?? shelf.barcodeOwner(code));
+
+  function weighCandidates(listing, parts, own, unlinked) {
+    const keys = matchKeys(parts);
+    const owners = listing.barcodes.map(ownerOf).filter(Boolean);
+    const candidates = new Set([...owners, ...shelf.candidates(keys), ...fresh.candidates(keys)]);
+    const weighed = { same: [], unsure: [] };
+    for (const entry of candidates) {
+      if (entry === own || merges.get(entry)) continue;
+      const codes = owners.includes(entry)
+        ? listing.barcodes.filter((code) => ownerOf(code) === entry)
+        : [];
+      const { verdict, reason } = compareWithEntry(shelf, parts, entry, codes);
+      if (unlinked.has(entry)) weighed.overruled ||= verdict === 'same';
+      else weighed[verdict]?.push({ entry, reason, byBarcode: codes.length > 0 });
+    }
+    return weighed;
+  }
+
+  /** Leaves out a product made from a listing that the operator said is not one of the others. */
+  const withoutOutcasts = (matches) =>
+    matches.filter(({ entry: { source } }) => {
+      const { unlinked } = decisions.about(source.storeId, source);
+      return !matches.some(({ entry }) => unlinked.has(entry));
+    });
+
+  const areOneProduct = (entries) =>
+    entries.filter(isStarter).length <= 1 &&
+    entries.every((a, index) =>
+      entries.slice(index + 1).every((b) => entriesCompare(shelf, a, b) === 'same'),
+    );
+
+  /** The one product among those that a listing matches, merging any that are duplicates. */
+  function choose(matches, own) {
+    const entries = matches.map(({ entry }) => entry);
+    const byText = (entry) => !own || entriesCompare(shelf, own, entry) === 'same';
+    if (!areOneProduct(entries)) {
+      const scanned = matches.filter(({ byBarcode }) => byBarcode);
+      return scanned.length === 1 && !own ? scanned[0].entry : undefined;
+    }
+    // A listing's own product outlives a barcode match, which says nothing about its other members.
+    if (!entries.every(byText)) return undefined;
+    const group = own && !own.apart ? [...entries, own] : entries;
+    const [survivor] = group.sort((a, b) => a.rank - b.rank);
+    for (const entry of [...entries, own]) {
+      if (entry && entry !== survivor) merges.set(entry, survivor);
+    }
+    return survivor;
+  }
+
+  function create(storeId, listing, options) {
+    const record = entryFromListing(storeId, listing, options);
+    fresh.add(record);
+    products.push(record);
+    return record.entry;
+  }
+
+  function findEntry(storeId, listing) {
+    const { linked, unlinked } = decisions.about(storeId, listing);
+    if (linked) return { entry: linked, doubts: [], linked: true };
+
+    const parts = readListing(listing);
+    const made = shelf.madeFrom(storeId, listing) ?? fresh.madeFrom(storeId, listing);
+    const own = made && resolve(made) === made ? made : undefined;
+    const { same, unsure, overruled } = weighCandidates(listing, parts, own, unlinked);
+    const matches = same.length > 1 ? withoutOutcasts(same) : same;
+    const chosen = matches.length > 0 && choose(matches, unlinked.has(own) ? undefined : own);
+    if (chosen) return { entry: chosen, doubts: [], joined: chosen !== made };
+
+    const reasonOf = ({ reason }) => (matches.length > 1 ? AMBIGUOUS : reason);
+    const doubts = (matches.length > 0 ? matches : unsure)
+      .sort((a, b) => a.entry.rank - b.entry.rank)
+      .slice(0, MAX_DOUBTS)
+      .map((match) => ({ entry: match.entry, reason: reasonOf(match) }));
+    if (unlinked.has(own)) return { entry: undefined, doubts };
+    // The product that this listing's own was merged into no longer takes it.
+    if (made && !own) merges.set(made, null);
+    const apart = matches.length > 0 || Boolean(overruled);
+    return { entry: made ?? create(storeId, listing, { parts, apart }), doubts };
+  }
+
+  return {
+    ownerOf,
+
+    /** The one product that a barcode list's name describes, if there is exactly one. */
+    entryNamed(text) {
+      const { same } = weighCandidates({ barcodes: [] }, readListing(text), undefined, new Set());
+      return same.length === 1 ? same[0].entry : undefined;
+    },
+
+    /**
+     * `{ entry, doubts, linked, joined }`. `doubts` are `{ entry, reason }` for products that the
+     * listing may be. `joined` means that it matched a product made from another listing. `entry`
+     * is missing only if the operator unlinked the listing from its own product.
+     */
+    place(storeId, listing) {
+      const placement = findEntry(storeId, listing);
+      for (const code of placement.entry ? listing.barcodes : []) {
+        if (!ownerOf(code)) barcodes.set(code, { entry: placement.entry, storeId, id: listing.id });
+      }
+      return placement;
+    },
+
+    draft: () => ({
+      products: products.map(entryToRow),
+      product_merges: [...merges].map(([entry, into]) => ({
+        product_id: entry.product.id,
+        into_id: into?.product.id,
+      })),
+      barcodes: [...barcodes].map(([code, { entry, storeId, id }]) =>
+        barcodeRow(code, { productId: entry.product.id, storeId, listingId: id }),
+      ),
+    }),
+  };
+}
+
+/** A row of the `barcodes` table, learnt from a store's listing or named by a barcode list. */
+export const barcodeRow = (code, { productId, storeId, listingId, text }) => ({
+  code,
+  product_id: productId,
+  store_id: storeId,
+  listing_id: listingId,
+  title: text?.title,
+  brand: text?.brand,
+  pack: text?.pack,
+});

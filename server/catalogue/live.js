@@ -1,0 +1,135 @@
+import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
+import { normaliseBarcode } from '../../rules/barcode.js';
+import { DAY_MS, HOUR_MS } from '../../rules/time.js';
+import { classifyListing, readListing } from '../matching/index.js';
+import { commitChange, draftSize } from './changes.js';
+import { sourceOfProduct } from './entries.js';
+import { barcodeRow, createGrouping } from './grouping.js';
+import { settleFeedRows } from './settle.js';
+import { listingText, plainText } from './text.js';
+import { compareWithEntry, rivalOf } from './verdicts.js';
+
+const REVIEW_KEPT_MS = 30 * DAY_MS;
+const MAX_REVIEWS_AN_ANSWER = 5;
+
+const asCatalogued = (listing) => ({
+  ...listing,
+  ...listingText(listing),
+  id: plainText(listing.id),
+  barcodes: (listing.barcodes ?? []).map(normaliseBarcode).filter(Boolean),
+});
+
+/** What the catalogue makes of the listings that stores return while the server runs. */
+export function createLiveMatching(mirror) {
+  const { db, shelf, decisions } = mirror;
+  const recorded = new LRUCache({ max: 20_000, ttl: 6 * HOUR_MS });
+  const adoptions = new PQueue({ concurrency: 1 });
+  let sweptAt = 0;
+
+  async function recordReviews(product, storeId, items, keepText) {
+    const now = Date.now();
+    const rows = new Map();
+    for (const { listing, kind, reason } of items) {
+      const key = [storeId, listing.id, product.id].join('\n');
+      if (recorded.get(key) === kind) continue;
+      recorded.set(key, kind);
+      const { title, brand, pack, url, price, mrp } = listing;
+      rows.set(key, {
+        store_id: storeId,
+        listing_id: listing.id,
+        product_id: product.id,
+        kind,
+        seen_at: now,
+        ...(keepText && {
+          ...{ title, brand, pack, price: price ?? null, mrp: mrp ?? null },
+          url: url ? plainText(url) : null,
+          reason: reason ? plainText(reason) : null,
+        }),
+      });
+    }
+    if (rows.size === 0) return;
+    await db('live_reviews')
+      .insert([...rows.values()])
+      .onConflict(['store_id', 'listing_id', 'product_id'])
+      .merge();
+    if (now - sweptAt > HOUR_MS) {
+      sweptAt = now;
+      await db('live_reviews')
+        .where('seen_at', '<', now - REVIEW_KEPT_MS)
+        .delete();
+    }
+  }
+
+  async function learnBarcodes(product, storeId, listings) {
+    const barcodes = listings.flatMap(({ id: listingId, barcodes: codes }) =>
+      codes
+        .filter((code) => !shelf.barcodeOwner(code))
+        .map((code) => barcodeRow(code, { productId: product.id, storeId, listingId })),
+    );
+    if (barcodes.length === 0) return;
+    for (const row of barcodes) shelf.recordBarcode(row);
+    await commitChange(db, { barcodes }, { barcodesOnly: true });
+  }
+
+  function verdictOn(entry, storeId, listing) {
+    const { linked, unlinked } = decisions.about(storeId, listing);
+    if (linked) return { verdict: linked === entry ? 'same' : 'different' };
+    if (unlinked.has(entry)) return { verdict: 'different' };
+    const parts = readListing(listing);
+    const codes = listing.barcodes.filter((code) => shelf.barcodeOwner(code) === entry);
+    const result = compareWithEntry(shelf, parts, entry, codes);
+    if (result.verdict !== 'same' || codes.length > 0) return result;
+    const rival = shelf.madeFrom(storeId, listing) !== entry && rivalOf(shelf, parts, entry);
+    return rival ? { verdict: 'unsure', reason: `it also matches ${rival.product.id}` } : result;
+  }
+
+  async function adoptNow(storeId, listings) {
+    await mirror.sync();
+    const grouping = createGrouping(mirror);
+    const placed = [];
+    for (const listing of listings) {
+      const kind = classifyListing(listing);
+      if (kind.outOfScope) continue;
+      const { entry } = grouping.place(storeId, { ...asCatalogued(listing), ...kind });
+      if (entry) placed.push({ listing, id: entry.product.id });
+    }
+    const draft = grouping.draft();
+    if (draftSize(draft) > 0) {
+      await commitChange(db, draft, { barcodesOnly: draftSize(draft) === draft.barcodes.length });
+      await (draft.product_merges.length > 0 ? settleFeedRows(mirror) : mirror.sync());
+    }
+    return placed.map(({ listing, id }) => ({ listing, product: shelf.find(id).product }));
+  }
+
+  return {
+    async judge(product, storeId, listings, { keepText = true } = {}) {
+      const entry = shelf.find(product.id) ?? { product, source: sourceOfProduct(product) };
+      const judged = listings.map((original) => {
+        const listing = asCatalogued(original);
+        return { original, listing, kind: 'unsure', ...verdictOn(entry, storeId, listing) };
+      });
+      const same = judged.filter(({ verdict }) => verdict === 'same');
+      const unsure = judged.filter(({ verdict }) => verdict === 'unsure');
+      await recordReviews(entry.product, storeId, unsure.slice(0, MAX_REVIEWS_AN_ANSWER), keepText);
+      if (keepText) {
+        const matched = same.map(({ listing }) => listing);
+        await learnBarcodes(entry.product, storeId, matched);
+      }
+      return {
+        same: same.map(({ original }) => original),
+        unsure: unsure.map(({ original }) => original),
+      };
+    },
+
+    hold: (product, storeId, listing, { keepText = true } = {}) =>
+      recordReviews(product, storeId, [{ listing: asCatalogued(listing), kind: 'held' }], keepText),
+
+    isLinked(product, storeId, listingId) {
+      const { linked } = decisions.about(storeId, { id: plainText(listingId) });
+      return linked !== undefined && linked === shelf.find(product.id);
+    },
+
+    adopt: (storeId, listings) => adoptions.add(() => adoptNow(storeId, listings)),
+  };
+}

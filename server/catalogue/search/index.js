@@ -1,0 +1,81 @@
+import Database from 'better-sqlite3';
+import { readingsOf } from './query.js';
+import { rank } from './ranking.js';
+import { createSpelling } from './spelling.js';
+
+// Ranking every match of "vi" would take too long, so only the first of each kind are ranked.
+const RANKED_A_KIND = 120;
+const MAX_RESULTS = 2000;
+const FEW_RESULTS = 3;
+// Marks an extra token for the first word of a name. No search word contains it.
+const LEAD = '^';
+
+const quoted = (word) => `"${word.replaceAll('"', '""')}"`;
+
+/** An FTS5 expression. Words are always quoted, so a shopper's text is never syntax. */
+function expression(terms, { wholeWords = false, leading = false } = {}) {
+  const alternatives = ({ word, prefix, corrections }, index) => {
+    const mark = leading && index === 0 ? LEAD : '';
+    const star = prefix && !wholeWords ? '*' : '';
+    const others = corrections.map((correction) => quoted(mark + correction));
+    return `(${[quoted(mark + word) + star, ...others].join(' OR ')})`;
+  };
+  return terms.map(alternatives).join(' AND ');
+}
+
+/** The search index: an in-memory FTS5 table whose rowids are the entries' ranks. */
+export function createSearchIndex() {
+  const db = new Database(':memory:');
+  db.exec(`create virtual table products using fts5(
+    words, content='', detail=none, columnsize=0, prefix='2 3',
+    tokenize="ascii tokenchars '.${LEAD}'")`);
+  const insert = db.prepare('insert into products (rowid, words) values (?, ?)');
+  const select = db.prepare('select rowid from products where products match ? limit ?').pluck();
+  const spelling = createSpelling();
+
+  const add = db.transaction((entries) => {
+    for (const { rank: rowid, words, otherWords } of entries) {
+      insert.run(rowid, LEAD + words.slice(1, words.indexOf(' ', 1)) + words + otherWords);
+      for (const word of (words + otherWords).split(' ')) if (word) spelling.add(word);
+    }
+  });
+
+  /** The first `count` matches or more. Their order does not depend on `count`, so pages agree. */
+  function matches(terms, count, shelf) {
+    const toEntries = (ranks) =>
+      ranks.map((at) => shelf.entries[at]).filter((entry) => !shelf.isMerged(entry));
+    const widest = expression(terms);
+    const pool = new Set(select.all(widest, RANKED_A_KIND));
+    if (pool.size < RANKED_A_KIND) return rank(toEntries([...pool]), terms);
+
+    const narrower = new Set([
+      expression(terms, { wholeWords: true }),
+      expression(terms, { leading: true }),
+      expression(terms, { leading: true, wholeWords: true }),
+    ]);
+    narrower.delete(widest);
+    for (const query of narrower) for (const at of select.all(query, RANKED_A_KIND)) pool.add(at);
+    const ranked = rank(toEntries([...pool]), terms);
+    if (ranked.length >= count) return ranked;
+    const rest = select.all(widest, MAX_RESULTS).filter((at) => !pool.has(at));
+    return [...ranked, ...toEntries(rest)];
+  }
+
+  return {
+    add,
+    search(shelf, text, { offset = 0, limit = 20 } = {}) {
+      const end = offset + limit;
+      for (const { terms, guessed } of readingsOf(text, spelling)) {
+        const found = matches(terms, end + 1, shelf);
+        if (found.length === 0) continue;
+        return {
+          products: found.slice(offset, end).map((entry) => entry.product),
+          hasMore: found.length > end,
+          poor: Boolean(guessed) || found.length < FEW_RESULTS,
+        };
+      }
+      return { products: [], hasMore: false, poor: true };
+    },
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,3 @@
+import { decisionCommand } from '../feeds/terminal.js';
+
+export const run = decisionCommand(false);
