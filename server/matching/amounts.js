@@ -1,0 +1,190 @@
+import { isBreak, isEdge, isNumber } from './tokens.js';
+import * as units from './vocabulary/units.js';
+
+const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure', 'organic']);
+
+const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
+
+/**
+ * What a number means. `from` and `to` are the tokens that spell it. Types: `measure` (weight or
+ * volume), `count`, `times` (a multipack), `strength`, `per` (the 5 ml of "250 mg/5 ml"), `spf`,
+ * `servings`, `protein` (grams a serving), `age`, `bare` (part of the name) and `noise`.
+ */
+function amountOf(type, value, unit, from, to) {
+  return { type, value, unit, from, to, firm: false };
+}
+
+/** In "Oflox 200 OZ Tablet" and "Telma 40 CT Tablet" the letters are a suffix, not a unit. */
+function hasSuffix(tokens, at) {
+  const [letters, form] = [tokens[at + 1], tokens[at + 2]];
+  if (!form || !units.ALSO_SUFFIXES.has(letters.text)) return false;
+  if (letters.glued && letters.text === 'g') return false;
+  if (form.term.group === 'dose') return form.term.word !== 'bar' && !form.text.endsWith('s');
+  return /^(syrup|suspension)$/.test(form.term.word) && tokens[at].value > 5;
+}
+
+function readOffer(tokens, at) {
+  const [before, number, sign, other] = [-1, 0, 1, 2].map((step) => tokens[at + step]);
+  if (!isNumber(other) || number.value > 5 || other.value > 5) return null;
+  const total = number.value + other.value;
+  if (before?.text === 'buy' && sign.text === 'get') {
+    return amountOf('times', total, '', at - 1, tokens[at + 3]?.text === 'free' ? at + 3 : at + 2);
+  }
+  const after = tokens[at + 3];
+  const closed = isEdge(after) || ['free', 'offer', 'pack', 'combo'].includes(after.text);
+  return sign.text === '+' && closed ? amountOf('times', total, '', at, at + 2) : null;
+}
+
+function readMeasure(tokens, at, earlier) {
+  const { value } = tokens[at];
+  const fluid = tokens[at + 1].text === 'fl';
+  const to = fluid ? at + 2 : at + 1;
+  const unit = units.MEASURE_UNITS.get(tokens[to]?.text);
+  if (!unit) return null;
+  const after = tokens[to + 1];
+  const lead = tokens[at - 1]?.text;
+  if ((lead === '/' && earlier?.type === 'strength' && value <= 15) || lead === 'per') {
+    return amountOf('per', value, unit, at - 1, to);
+  }
+  const subject = after?.text === 'of' ? tokens[to + 2] : after;
+  if (unit === 'g' && value < 100 && units.PER_SERVING.has(subject?.text)) {
+    return amountOf(subject.text === 'protein' ? 'protein' : 'noise', value, unit, at, to);
+  }
+  return amountOf('measure', value, fluid ? 'floz' : unit, at, to);
+}
+
+function readStrength(tokens, at) {
+  const { value } = tokens[at];
+  const next = tokens[at + 1];
+  if (next.text === '%') {
+    const boast = value === 100 || value === 0 || NOT_A_STRENGTH.has(tokens[at + 2]?.text);
+    return amountOf(boast ? 'noise' : 'strength', value, '%', at, at + 1);
+  }
+  if (next.text === 'k' && next.glued) {
+    const to = tokens[at + 2]?.text === 'iu' ? at + 2 : at + 1;
+    return amountOf('strength', value * 1000, 'iu', at, to);
+  }
+  if (next.text === 'i' && tokens[at + 2]?.text === 'u') {
+    return amountOf('strength', value, 'iu', at, at + 2);
+  }
+  const unit = units.STRENGTH_UNITS.get(next.text);
+  return unit ? amountOf('strength', value, unit, at, at + 1) : null;
+}
+
+function readCount(tokens, at) {
+  const { value } = tokens[at];
+  if (!Number.isInteger(value)) return null;
+  const next = tokens[at + 1];
+  const marked =
+    next.text === "'s" ||
+    (next.text === 's' && next.glued) ||
+    (next.text === 'n' && isEdge(tokens[at + 2])) ||
+    (next.text === 'each' && isEdge(tokens[at + 2])) ||
+    units.PIECES.has(next.text);
+  if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
+  let to = at + 1;
+  while (to < at + 5 && isCountAdjective(tokens[to])) to++;
+  return isCountable(tokens[to]) ? amountOf('count', value, tokens[to].term.word, at, to) : null;
+}
+
+function isCountAdjective(token) {
+  if (!token || isCountable(token)) return false;
+  return units.COUNT_ADJECTIVES.has(token.text) || units.COUNT_ADJECTIVES.has(token.term.word);
+}
+
+function readOther(tokens, at) {
+  const { value } = tokens[at];
+  const { text } = tokens[at + 1];
+  const then = tokens[at + 2];
+  if ((text === 'x' || text === '*') && isNumber(then)) {
+    return amountOf('times', value, '', at, at + 1);
+  }
+  if (text === 'in' && (isNumber(then) || then?.text === 'one')) {
+    return amountOf('noise', value, '', at, at + 2);
+  }
+  if (units.SERVINGS.has(text)) return amountOf('servings', value, '', at, at + 1);
+  if (units.AGES.has(text)) return amountOf('age', value, '', at, at + 1);
+  if (units.BOASTS.has(text) && isBoast(tokens, at)) return amountOf('noise', value, '', at, at);
+  return null;
+}
+
+/** "Calpol 100 Drops" and "Telma 40 H" have a strength; "with 12 herbs" and ", 48 h" do not. */
+function isBoast(tokens, at) {
+  const before = tokens[at - 1];
+  if (isBreak(before) || before?.amount || before?.term.kind === 'connector') return true;
+  const { text, term } = tokens[at + 1];
+  const couldBeSuffix = term.kind === 'variant' || term.kind === 'form' || text.length <= 3;
+  return !couldBeSuffix && /filler|claim|form|sign/.test(before?.term.kind);
+}
+
+function readContainers(tokens, at) {
+  const { value } = tokens[at];
+  const then = tokens[at + 2];
+  const counted = isEdge(then) || isNumber(then) || ['of', 'x', 'pack', 'each'].includes(then.text);
+  if (!counted || value > 24 || !units.CONTAINERS.has(tokens[at + 1].text)) return null;
+  // "Rozavel 10 Strip Of 15 Tablets" is one strip of a strength.
+  const singular = value > 1 && !tokens[at + 1].text.endsWith('s') && then?.text === 'of';
+  return singular && at > 0 ? null : amountOf('times', value, '', at, at);
+}
+
+function readNumber(tokens, at, earlier) {
+  const { value } = tokens[at];
+  const before = tokens[at - 1]?.text;
+  if (before === 'spf') return amountOf('spf', value, '', at - 1, at);
+  const amount =
+    at + 1 < tokens.length &&
+    !hasSuffix(tokens, at) &&
+    ((isNumber(tokens[at + 2]) && readOffer(tokens, at)) ||
+      readStrength(tokens, at) ||
+      readMeasure(tokens, at, earlier) ||
+      readCount(tokens, at) ||
+      readOther(tokens, at) ||
+      readContainers(tokens, at));
+  if (amount) return amount;
+  if ((before === 'x' || before === '*') && earlier?.to === at - 2) {
+    return amountOf('times', value, '', at - 1, at);
+  }
+  if (earlier?.type === 'times' && earlier.to === at - 1)
+    return amountOf('count', value, '', at, at);
+  return amountOf('bare', value, '', at, at);
+}
+
+/** Takes in the "strip of" or "pack of" before an amount, which shows that it is the pack. */
+function frame(tokens, amount) {
+  let from = amount.from - 1;
+  if (isBreak(tokens[from]) && tokens[from - 1]?.text === 'of') from--;
+  if (tokens[from]?.text !== 'of') return;
+  const container = tokens[--from];
+  if (
+    !container ||
+    !(units.CONTAINERS.has(container.text) || /-pack$|-jar$/.test(container.text))
+  ) {
+    return;
+  }
+  if (amount.type === 'bare' || amount.type === 'noise') {
+    const loose = /^(strip|bottle|jar|tube|tin|blister)$/.test(container.text);
+    amount.type = loose ? 'count' : 'times';
+  }
+  amount.firm = true;
+  amount.from = from;
+}
+
+/** Reads every number among `tokens`, and points the tokens that spell one at its amount. */
+export function readAmounts(tokens) {
+  const amounts = [];
+  for (let at = 0; at < tokens.length; at++) {
+    if (!isNumber(tokens[at])) continue;
+    const amount = readNumber(tokens, at, amounts.at(-1));
+    frame(tokens, amount);
+    for (let index = amount.from; index <= amount.to; index++) tokens[index].amount = amount;
+    amounts.push(amount);
+    at = amount.to;
+  }
+  return amounts;
+}
+
+/** Turns what looked like a count into a number in the name, as in "Dolo 650 Tablet". */
+export function demote(tokens, amount) {
+  for (let index = amount.from + 1; index <= amount.to; index++) tokens[index].amount = null;
+  Object.assign(amount, { type: 'bare', unit: '', to: amount.from });
+}

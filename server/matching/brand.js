@@ -1,0 +1,103 @@
+import { BRAND_TREE, longestPhrase } from './lexicon.js';
+import { remember } from './remember.js';
+import { cleanText, isBreak, isNumber, isWord, split } from './tokens.js';
+import * as brands from './vocabulary/brands.js';
+import { setOf } from './vocabulary/list.js';
+import { BRAND_SUFFIXES } from './vocabulary/wording.js';
+
+const MAKERS = setOf(brands.MAKERS);
+const COMPANY_WORDS = setOf(brands.COMPANY_WORDS);
+const NO_BRANDS = setOf(brands.NO_BRANDS);
+const HONORIFICS = setOf(brands.HONORIFICS);
+const SUFFIXES = setOf(BRAND_SUFFIXES);
+const OPENERS = setOf('the new buy');
+const INITIALS = new Map(Object.entries(brands.BRAND_INITIALS));
+
+function listedAt(tokens, at) {
+  const phrase = longestPhrase(BRAND_TREE.get(tokens[at]?.text), tokens, at);
+  if (phrase) return { id: phrase.term.word, last: phrase.last };
+  const id = INITIALS.get(tokens[at]?.text);
+  return id ? { id, last: at } : null;
+}
+
+/** True for a word that somebody made up, as opposed to one in the vocabulary. */
+const isOwnWord = (token) =>
+  token?.term.kind === 'coined' || (token?.term.kind === 'variant' && token.text.length <= 2);
+
+function firstOfBrand(tokens) {
+  let at = 0;
+  while (at < tokens.length - 1 && !listedAt(tokens, at)) {
+    const { text } = tokens[at];
+    const isOwner = MAKERS.has(text) && (isOwnWord(tokens[at + 1]) || listedAt(tokens, at + 1));
+    if (!(OPENERS.has(text) || isOwner || !(isWord(tokens[at]) || isNumber(tokens[at])))) break;
+    at++;
+  }
+  return at;
+}
+
+/**
+ * The brand that `tokens` begin with. `first` and `last` are its tokens, and the name starts at
+ * `next`. A title such as "Neem Face Wash" has none: its `id` is empty.
+ */
+export function leadingBrand(tokens, { isNamed = false } = {}) {
+  const first = firstOfBrand(tokens);
+  const lead = tokens[first];
+  const listed = listedAt(tokens, first);
+  const isGeneric = /ingredient|form/.test(lead?.term.kind) || !lead;
+  const isOwn = isOwnWord(lead) || (!isGeneric && (isNamed || isOwnWord(tokens[first + 1])));
+  if (!listed && !isOwn && !(isNamed && lead)) {
+    return { id: '', isListed: false, first, last: first - 1, next: first, suffixes: [] };
+  }
+  const titled = !listed && HONORIFICS.has(lead.text) && tokens[first + 1]?.term.word;
+  const id = listed?.id ?? (titled ? `${lead.text}-${tokens[first + 1].text}` : lead.text);
+  const last = listed?.last ?? (titled ? first + 1 : first);
+  const suffixes = [];
+  let next = last + 1;
+  while (next < tokens.length) {
+    const again = listedAt(tokens, next);
+    if (again?.id === id) next = again.last + 1;
+    else if (SUFFIXES.has(tokens[next].text)) suffixes.push(tokens[next++].text.replace(/s$/, ''));
+    else break;
+  }
+  return { id, isListed: Boolean(listed), isOwn, first, last, next, suffixes };
+}
+
+/** A store's brand field: the name in it, and whether that is only the company behind the brand. */
+export const readBrandField = remember((value) => {
+  const text = cleanText(value).replace(/^(mfr|mkt|brand|by)\b:? ?/i, '');
+  const tokens = split(text);
+  const words = tokens.filter((token) => !isBreak(token)).map((token) => token.text);
+  const brand = leadingBrand(tokens, { isNamed: true });
+  const legal = tokens.findIndex((token, at) => at > 0 && COMPANY_WORDS.has(token.text));
+  const isCompany = legal > 0 || /^(mfr|mkt)\b/i.test(value) || MAKERS.has(words[0]);
+  const end = isCompany && brand.isListed ? tokens[brand.last].end : tokens[legal - 1]?.end;
+  return {
+    id: brand.id,
+    name: text.slice(0, end),
+    words,
+    isListed: brand.isListed,
+    isCompany,
+    isEmpty: !brand.id || NO_BRANDS.has(words.join('-')),
+  };
+});
+
+/**
+ * Whether the brand field belongs in front of the title, as at stores whose titles leave the
+ * brand out. `own` is the brand that the title begins with.
+ */
+export function needsPrefix(field, own, tokens, isPharmacyPack) {
+  if (field.isEmpty || field.id === own.id) return false;
+  if (startsWithField(field, tokens, own.first)) return false;
+  const isMaker = !field.isListed && (field.isCompany || isPharmacyPack);
+  return isMaker ? !own.id : !(own.isListed && field.isCompany);
+}
+
+/** "Nutri Burst" begins "Nutriburst Gummies", and the other way round. */
+export function startsWithField(field, tokens, first) {
+  const [lead, second] = [tokens[first]?.text, tokens[first + 1]?.text];
+  const [word, then] = field.words;
+  if (field.isEmpty || !lead) return false;
+  if (lead === word)
+    return !then || then === second || SUFFIXES.has(then) || isOwnWord(tokens[first]);
+  return lead === word + then || word === lead + second;
+}

@@ -1,0 +1,109 @@
+import { compareNames } from './compareNames.js';
+import { compareForms, describeForm } from './form.js';
+import { comparePacks } from './pack.js';
+import { describePack } from './packSize.js';
+import { compareFigures, describeFigures } from './strength.js';
+
+const PROTEIN_TOLERANCE = 2;
+
+const result = (verdict, reason) => ({ verdict, reason });
+const against = (ours, theirs) => [ours, theirs].sort().join(' against ');
+
+const isSameBrand = (a, b) =>
+  a.brand === b.brand || a.brand + a.spelt[0] === b.brand || b.brand + b.spelt[0] === a.brand;
+
+/** The two readings whose brands agree, where a brand field may have named only the maker. */
+function alignBrands(a, b) {
+  if (isSameBrand(a, b)) {
+    const areTradeNames = a.unprefixed?.isMedicine && b.unprefixed?.isMedicine;
+    const agree = areTradeNames && a.unprefixed.brand === b.unprefixed.brand;
+    return agree && a.isMedicine && b.isMedicine ? [a.unprefixed, b.unprefixed] : [a, b];
+  }
+  const viaOurs = a.unprefixed?.brand === b.brand;
+  const viaTheirs = b.unprefixed?.brand === a.brand;
+  if (viaOurs === viaTheirs) return null;
+  return viaOurs ? [a.unprefixed, b] : [a, b.unprefixed];
+}
+
+function compareBundles(a, b) {
+  if (!a.bundle && !b.bundle) return null;
+  if (!a.bundle || !b.bundle) return { level: 'conflict', reason: 'only one is a bundle' };
+  const isEqual =
+    a.words.length === b.words.length && a.words.every((word) => b.words.includes(word));
+  return isEqual ? null : { level: 'doubt', reason: 'the bundles are worded differently' };
+}
+
+function compareStated(a, b) {
+  if (a.spf && b.spf && a.spf !== b.spf) {
+    return { level: 'conflict', reason: `SPF ${against(a.spf, b.spf)}` };
+  }
+  if (a.spf !== b.spf && (a.isSpfNamed || b.isSpfNamed)) {
+    return { level: 'doubt', reason: 'only one has an SPF' };
+  }
+  if (a.protein && b.protein && Math.abs(a.protein - b.protein) > PROTEIN_TOLERANCE) {
+    return { level: 'doubt', reason: `grams of protein: ${against(a.protein, b.protein)}` };
+  }
+  if (a.age && b.age && a.age !== b.age) {
+    return { level: 'doubt', reason: `age: ${against(a.age, b.age)}` };
+  }
+  const areTwoHouses =
+    a.suffixes.length > 0 &&
+    b.suffixes.length > 0 &&
+    !a.suffixes.some((s) => b.suffixes.includes(s));
+  return areTwoHouses
+    ? { level: 'doubt', reason: `brand: ${against(a.suffixes[0], b.suffixes[0])}` }
+    : null;
+}
+
+function finding(level, part, describe, a, b) {
+  return level === 'agree'
+    ? null
+    : { level, reason: `${part}: ${against(describe(a), describe(b))}` };
+}
+
+function findings(a, b) {
+  return [
+    compareBundles(a, b),
+    finding(compareFigures(a, b), 'strength', describeFigures, a, b),
+    finding(compareForms(a, b), 'form', describeForm, a, b),
+    ...compareNames(a, b),
+    compareStated(a, b),
+  ].filter(Boolean);
+}
+
+function packsOf(a, b) {
+  if (!a.bundle) return comparePacks(a.pack, b.pack);
+  if (a.bundle.length === 0 || b.bundle.length === 0) return 'unknown';
+  return a.bundle.join() === b.bundle.join() && a.pack.times === b.pack.times ? 'same' : 'unknown';
+}
+
+/**
+ * `{ verdict, reason }` for two results of `readListing`, the same in either order. A conflict in
+ * any part makes them `different`; a part that only one states leaves them `unsure`, unless they
+ * share a barcode.
+ */
+export function compareListings(first, second) {
+  const sharesBarcode = first.barcodes.some((code) => second.barcodes.includes(code));
+  const isUnbranded = !first.brand || !second.brand;
+  const aligned = alignBrands(first, second) ?? (isUnbranded && sharesBarcode && [first, second]);
+  if (!aligned) {
+    const brands = against(first.brand || 'none', second.brand || 'none');
+    return result(sharesBarcode ? 'unsure' : 'different', `brand: ${brands}`);
+  }
+  const [a, b] = aligned;
+  const found = findings(a, b);
+  const veto = found.find(({ level }) => level === 'conflict');
+  if (veto) return result('different', veto.reason);
+  if (found.length > 0 && !sharesBarcode) return result('unsure', found[0].reason);
+
+  const packs = packsOf(a, b);
+  if (packs === 'same') {
+    return result(
+      'same',
+      sharesBarcode ? 'one barcode' : 'brand, name, strength, form and pack agree',
+    );
+  }
+  if (packs === 'unknown' && sharesBarcode) return result('same', 'one barcode');
+  const reason = `pack: ${against(describePack(a) || 'unknown', describePack(b) || 'unknown')}`;
+  return result(packs === 'other' ? 'other_pack' : 'unsure', reason);
+}

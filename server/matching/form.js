@@ -1,0 +1,103 @@
+import { IMPLIED_FORMS, LOOSE_TEXTURES, SKIN_TEXTURES } from './vocabulary/forms.js';
+
+const isForm = (term) => term.kind === 'form';
+
+/** Whether the listing is of something put on the skin, where "orange" is no flavour. */
+export function isForSkin(tokens) {
+  let found = false;
+  for (const { term } of tokens) {
+    if (term.group === 'dose' || term.group === 'protein') return false;
+    found ||= term.group === 'use' || SKIN_TEXTURES.has(term.word);
+  }
+  return found;
+}
+
+function wordsIn(terms, group) {
+  const words = [];
+  terms.forEach((term, at) => {
+    // An oil before another form is an ingredient: "Argan Oil Body Lotion".
+    const isIngredient = term.word === 'oil' && terms.slice(at + 1).some((t) => t.word !== 'oil');
+    if (term.group === group && !isIngredient && !words.includes(term.word)) words.push(term.word);
+  });
+  return words;
+}
+
+/** `{ dose, uses, textures }`. The name's forms come first, then the pack field's, then the tail's. */
+export function readForm(tokens, packTerms, isCounted) {
+  const forms = tokens.filter((token) => isForm(token.term));
+  const named = forms.filter((token) => token.place === 'head').map((token) => token.term);
+  const packed = packTerms.filter(isForm);
+  const counted = forms.filter((token) => token.amount).map((token) => token.term);
+  const told = forms.filter((token) => token.place !== 'head').map((token) => token.term);
+  const dose = [
+    ...named,
+    ...counted,
+    ...packed,
+    ...(named.length > 0 && !isCounted ? [] : told),
+  ].find((term) => term.group === 'dose');
+  if (dose) return { dose: dose.word, uses: [], textures: [] };
+  const source = [named, packed, told.slice(0, 1)].find((terms) =>
+    terms.some((term) => term.group !== 'portion'),
+  );
+  const textures = wordsIn(source ?? [], 'texture');
+  return {
+    dose: '',
+    uses: wordsIn(source ?? [], 'use'),
+    textures: isCounted && source !== named ? [] : textures,
+  };
+}
+
+const isLooseFor = (a, b) => LOOSE_TEXTURES[a]?.has(b) || LOOSE_TEXTURES[b]?.has(a);
+const formsOf = ({ form }) => (form.dose ? [form.dose] : [...form.uses, ...form.textures]);
+const lacking = (words, other) => words.filter((word) => !other.words.includes(word));
+
+function compareMissing(stated, silent) {
+  const forms = formsOf(stated);
+  if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
+    return stated.pack.size?.counted ? 'conflict' : 'doubt';
+  }
+  const hasName = silent.name.some((term) => term.kind === 'coined' || term.kind === 'claim');
+  return forms.every((word) => IMPLIED_FORMS.has(word)) || (hasName && !silent.isTradeName)
+    ? 'agree'
+    : 'doubt';
+}
+
+function compareTextures(a, b) {
+  const [ours, theirs] = [a.form.textures, b.form.textures];
+  if (ours.length === 0 || theirs.length === 0) return 'agree';
+  if (ours.some((word) => theirs.includes(word))) {
+    const extra = [...lacking(ours, b), ...lacking(theirs, a)];
+    return extra.every((word) => IMPLIED_FORMS.has(word)) ? 'agree' : 'doubt';
+  }
+  if (ours.some((word) => theirs.some((other) => isLooseFor(word, other)))) return 'agree';
+  const pair = [...ours, ...theirs];
+  // Stores call one bottle a syrup or a suspension, but some brands make both.
+  return pair.includes('syrup') && pair.includes('suspension') ? 'doubt' : 'conflict';
+}
+
+/** 'agree', 'doubt' or 'conflict'. */
+export function compareForms(a, b) {
+  const [ours, theirs] = [formsOf(a), formsOf(b)];
+  if (ours.length === 0 && theirs.length === 0) return 'agree';
+  if (ours.length === 0) return compareMissing(b, a);
+  if (theirs.length === 0) return compareMissing(a, b);
+  if (a.form.dose || b.form.dose) {
+    const other = a.form.dose ? b : a;
+    const isFilling = other.pack.size?.counted && other.form.textures[0] === 'oil';
+    return a.form.dose === b.form.dose || isFilling ? 'agree' : 'conflict';
+  }
+  const [onlyOurs, onlyTheirs] = [lacking(a.form.uses, b), lacking(b.form.uses, a)];
+  const bothUsed = a.form.uses.length > 0 && b.form.uses.length > 0;
+  if (bothUsed && !a.form.uses.some((word) => b.form.uses.includes(word))) return 'conflict';
+  const textures = compareTextures(a, b);
+  if (textures === 'conflict') return textures;
+  const extra = [...onlyOurs, ...onlyTheirs].filter(
+    (word) => word !== 'sunscreen' || !a.spf || !b.spf,
+  );
+  if (extra.length === 0) return bothUsed || sharesTexture(a, b) ? textures : 'doubt';
+  return bothUsed || sharesTexture(a, b) ? 'doubt' : 'conflict';
+}
+
+const sharesTexture = (a, b) => a.form.textures.length > 0 && b.form.textures.length > 0;
+
+export const describeForm = (parts) => formsOf(parts).join(' ') || 'none';

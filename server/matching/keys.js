@@ -1,0 +1,67 @@
+import { isStrong } from './name.js';
+import { remember } from './remember.js';
+import { MILLIGRAMS } from './vocabulary/units.js';
+
+const MOST_EXTRA_WORDS = 6;
+const MOST_FIGURES = 3;
+const DESCRIPTORS = new Set(['protein']);
+
+/** A sum over letters, so that neither the order of words nor the spaces between them count. */
+const weightOf = remember((word) => {
+  let sum = 0;
+  for (let at = 0; at < word.length; at++) {
+    const mixed = Math.imul(word.charCodeAt(at), 0x9e3779b1);
+    sum += Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >>> 4;
+  }
+  return sum;
+});
+
+const total = (words) => [...new Set(words)].reduce((sum, word) => sum + weightOf(word), 0);
+const wordsOf = (terms) => terms.map((term) => term.word);
+const isOwn = (term) =>
+  term.kind === 'coined' || (term.kind === 'variant' && term.word.length <= 2);
+
+/** One sum for the words that identify the name, and one with each word that may complete it. */
+function namesOf(parts) {
+  const { name, spelt, labels, told, brandWords } = parts;
+  const hasOwnName = name.some(
+    (term, at) => term.kind === 'coined' && !brandWords.includes(spelt[at]),
+  );
+  const own = (term) => isOwn(term) || term.group === 'flavour';
+  const broad = (term) => own(term) || (isStrong(term) && !DESCRIPTORS.has(term.word));
+  const sums = [total([parts.brand, ...spelt])];
+  // Further words of a brand look like a name of its own where the store gives no brand field.
+  for (const identifies of hasOwnName ? [own, broad] : [broad]) {
+    const named = [parts.brand, ...wordsOf(name.filter(identifies))];
+    const extra = wordsOf([...labels, ...told].filter(identifies)).slice(0, MOST_EXTRA_WORDS);
+    sums.push(total(named));
+    if (identifies === broad && hasOwnName) break;
+    sums.push(...extra.map((word) => total([...named, word])), total([...named, ...extra]));
+  }
+  return sums;
+}
+
+function figuresOf({ figures, hasOneStrength }) {
+  const keys = figures.named.length === 0 || hasOneStrength ? [''] : [];
+  const stated = figures.named.length > 0 ? figures.named : figures.told;
+  for (const { value, unit } of stated.slice(0, MOST_FIGURES)) {
+    keys.push(value);
+    if (unit === 'g' || unit === 'mcg') keys.push(Number((value * MILLIGRAMS[unit]).toFixed(6)));
+  }
+  return keys;
+}
+
+/**
+ * Keys under which to look for a listing's product. Each stands for a brand, a whole name and a
+ * strength, so it holds that product's packs and forms and little else.
+ */
+export function blockingKeys(parts) {
+  const keys = new Set(parts.barcodes);
+  for (const reading of parts.unprefixed ? [parts, parts.unprefixed] : [parts]) {
+    const figures = figuresOf(reading);
+    for (const sum of namesOf(reading)) {
+      for (const figure of figures) keys.add(`${sum.toString(36)}:${figure}`);
+    }
+  }
+  return [...keys];
+}

@@ -1,0 +1,99 @@
+import { remember } from './remember.js';
+import { BRANDS } from './vocabulary/brands.js';
+import * as forms from './vocabulary/forms.js';
+import { FLAVOURS, INGREDIENTS, TASTES } from './vocabulary/ingredients.js';
+import { entriesOf } from './vocabulary/list.js';
+import * as variants from './vocabulary/variants.js';
+import { CLAIMS, CONNECTORS, FILLERS } from './vocabulary/wording.js';
+
+/** `[kind, group, list]`. Where a spelling is in two lists, the later one holds. */
+const LISTS = [
+  ['claim', '', CLAIMS],
+  ['filler', '', FILLERS],
+  ['connector', '', CONNECTORS],
+  ...Object.entries(INGREDIENTS).map(([category, list]) => ['ingredient', category, list]),
+  ['ingredient', 'taste', TASTES],
+  ['ingredient', 'flavour', FLAVOURS],
+  ['variant', 'line', variants.LINE_WORDS],
+  ['variant', 'audience', variants.AUDIENCES],
+  ['trait', 'time', variants.TIMES],
+  ['trait', 'skin', variants.SKIN_TYPES],
+  ['trait', 'intake', variants.INTAKES],
+  ['trait', 'site', forms.BROAD_SITES],
+  ['variant', 'site', forms.NARROW_SITES],
+  ['trait', 'container', forms.REFILLS],
+  ['trait', 'container', forms.JARS],
+  ['form', 'dose', forms.DOSE_FORMS],
+  ['form', 'portion', forms.PORTIONS],
+  ['form', 'use', forms.USES],
+  ['form', 'texture', forms.TEXTURES],
+];
+
+const SHORTEST_FOLDED = 7;
+const LONGEST_SUFFIX = 2;
+
+export const termOf = (word, kind, group = '') => ({ word, kind, group });
+
+/** One spelling for the ways in which a long Sanskrit or Hindi word is written in Latin letters. */
+function fold(text) {
+  if (text.length < SHORTEST_FOLDED) return text;
+  return text
+    .replaceAll('ee', 'i')
+    .replaceAll('oo', 'u')
+    .replaceAll('w', 'v')
+    .replace(/([bdgkst])h/g, '$1')
+    .replace(/(.)\1/g, '$1')
+    .replace(/(?:am|a|s)$/, '');
+}
+
+/** A tree of words, whose nodes hold the term that the words so far spell. */
+function treeOf(lists) {
+  const root = new Map();
+  for (const [kind, group, list] of lists) {
+    for (const spellings of entriesOf(list)) {
+      const term = termOf(spellings[0], kind, group);
+      for (const spelling of spellings) {
+        let node = { next: root };
+        for (const word of spelling.split('-')) {
+          node.next ??= new Map();
+          if (!node.next.has(word)) node.next.set(word, { term: null, next: null });
+          node = node.next.get(word);
+        }
+        node.term = term;
+      }
+    }
+  }
+  return root;
+}
+
+const WORDS = treeOf(LISTS);
+const HERBS = new Map(
+  entriesOf(INGREDIENTS.ayurveda)
+    .flat()
+    .filter((text) => WORDS.get(text)?.term)
+    .map((text) => [fold(text), WORDS.get(text).term]),
+);
+
+export const BRAND_TREE = treeOf([['brand', '', BRANDS]]);
+
+function unlistedTerm(text) {
+  if (text.length <= LONGEST_SUFFIX) return termOf(text, 'variant', 'line');
+  const singular = text.length > 3 && text.endsWith('s') && WORDS.get(text.slice(0, -1))?.term;
+  const folded = fold(text);
+  return singular || HERBS.get(folded) || termOf(folded, 'coined');
+}
+
+/** A lower-case word's term, and the phrases that it may begin. An unlisted word is `coined`. */
+export const lookUp = remember((text) => {
+  const node = WORDS.get(text);
+  return { term: node?.term ?? unlistedTerm(text), next: node?.next ?? null };
+});
+
+/** The longest phrase that starts with `node` at `tokens[from]`: its term and its last index. */
+export function longestPhrase(node, tokens, from) {
+  let found = null;
+  for (let last = from; node; node = node.next?.get(tokens[++last]?.text)) {
+    if (node.term) found = { term: node.term, last };
+  }
+  return found;
+}

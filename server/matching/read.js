@@ -1,0 +1,199 @@
+import { normaliseBarcode } from '../../rules/barcode.js';
+import { readAmounts } from './amounts.js';
+import { leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
+import { isForSkin, readForm } from './form.js';
+import { termOf } from './lexicon.js';
+import { isPackAmount, isStrong, placeWords } from './name.js';
+import { readPack, readPackField } from './pack.js';
+import { readFigures } from './strength.js';
+import { cleanText, isWord, joinPhrases, split } from './tokens.js';
+import { TRADE_NAMES } from './vocabulary/brands.js';
+import { MEDICINE_FORMS } from './vocabulary/forms.js';
+import { SOLD_IN_ONE_STRENGTH } from './vocabulary/ingredients.js';
+import { setOf } from './vocabulary/list.js';
+
+const TRADE = setOf(TRADE_NAMES);
+const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
+const IMPLIES_PROTEIN = setOf('whey casein gainer');
+const BUNDLE_WORDS = setOf('combo combi hamper');
+const JOINERS = setOf('+ and with free');
+const NUTRIENTS = setOf('vitamins minerals medicines fitness protein');
+const PROTEIN_CLAIM = termOf('protein', 'claim');
+const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
+const NONE = Object.freeze([]);
+
+/** Several different products in one listing: each has a size or a form of its own. */
+function isBundle(tokens, packField, pack) {
+  if (packField.isCombo) return true;
+  let size = null;
+  let form = null;
+  let joined = false;
+  for (const [at, token] of tokens.entries()) {
+    const { text, term, amount } = token;
+    if (BUNDLE_WORDS.has(text) && pack.times === 1) return true;
+    if (JOINERS.has(text) && !amount) {
+      joined ||=
+        Boolean(size) && (text === '+' || isPackAmount(tokens[at - 1]) || !tokens[at - 1].place);
+      const follows = tokens[at - 1] === form && form?.place === 'head' && text !== 'with';
+      if (follows && text !== 'free' && hasOtherForm(tokens, at, form)) return true;
+    } else if (amount?.from === at && (amount.type === 'measure' || amount.type === 'count')) {
+      if (joined && size.to < at - 2) return true;
+      size = amount;
+    }
+    if (term.kind === 'form') form = token;
+  }
+  return false;
+}
+
+function hasOtherForm(tokens, joiner, form) {
+  for (let at = joiner + 1; at < tokens.length && tokens[at].term.kind !== 'break'; at++) {
+    const { kind, group } = tokens[at].term;
+    const isSeparate = at > joiner + 1 || tokens[joiner].text === '+';
+    if (kind === 'form' && group !== 'portion' && isSeparate) return form.term.word !== 'oil';
+  }
+  return false;
+}
+
+/** Sorts the words into the name, its labels and traits, and everything that the title says. */
+function sortWords(tokens, brand, packTerms, isWhole) {
+  const sorted = { name: [], spelt: [], labels: [], traits: [], told: [], words: [] };
+  const isTradeName = TRADE.has(brand.id);
+  const hasSource = tokens.some(
+    ({ term, place }) => place === 'head' && IMPLIES_PROTEIN.has(term.word),
+  );
+  for (const token of tokens) {
+    const { kind, group, word } = token.term;
+    if (!isWord(token) || (token.amount && kind !== 'form') || token.text === brand.id) continue;
+    if (kind === 'filler' || kind === 'connector') continue;
+    if (!sorted.words.includes(word)) sorted.words.push(word);
+    if (kind === 'form') continue;
+    const term = word === 'protein' && hasSource ? PROTEIN_CLAIM : token.term;
+    const place = isWhole ? 'head' : isTradeName && NUTRIENTS.has(group) ? 'tail' : token.place;
+    if (kind === 'trait' && (place !== 'tail' || group === 'container')) sorted.traits.push(term);
+    else if (place === 'head') {
+      sorted.name.push(term);
+      sorted.spelt.push(token.text);
+    } else if (place === 'label') sorted.labels.push(term);
+    else if (kind !== 'claim') sorted.told.push(term);
+  }
+  for (const term of packTerms) {
+    const isRelease = term.kind === 'variant' && term.word.length === 2;
+    if (isRelease || term.kind === 'trait') sorted.words.push(term.word);
+    if (term.group === 'container' && !sorted.traits.some((t) => t.group === 'container')) {
+      sorted.traits.push(term);
+    }
+  }
+  return sorted;
+}
+
+/** A trade name in a medicine's form, where any added word or number may be another drug. */
+function looksLikeMedicine({ name, form }, brand) {
+  if (name.some((term) => term.group === 'medicines')) return true;
+  if (brand.isListed || form.uses.length > 0) return false;
+  const isPlain = !name.some(
+    (term) => term.kind === 'ingredient' && !/flavour|taste/.test(term.group),
+  );
+  const ownWords = name.filter((term) => term.kind === 'coined').length;
+  const forms = form.dose ? [form.dose] : form.textures;
+  return (
+    isPlain && (ownWords === 0 || (ownWords === 1 && forms.some((w) => MEDICINE_FORMS.has(w))))
+  );
+}
+
+function hasOneStrength(name) {
+  const ingredients = name.filter((term) => term.kind === 'ingredient');
+  return (
+    ingredients.length > 0 &&
+    ingredients.every(({ word, group }) => group === 'ayurveda' || ONE_STRENGTH.has(word))
+  );
+}
+
+function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
+  const tokens = joinPhrases(words, brand.next);
+  const amounts = readAmounts(tokens);
+  const pack = readPack(amounts, tokens, packField);
+  const forSkin = isForSkin(tokens);
+  const isTradeName = TRADE.has(brand.id);
+  const isCosmetic =
+    forSkin && tokens.some(({ term }) => term.group === 'use' || term.group === 'site');
+  const opensWithForm = tokens.find(isWord)?.term.kind !== 'form';
+  placeWords(tokens, {
+    isForSkin: forSkin,
+    needsName: isPrefixed || isCosmetic || (opensWithForm && !isTradeName),
+  });
+  const bundle = isBundle(tokens, packField, pack);
+  const sorted = sortWords(tokens, brand, packField.terms, bundle || !brand.id);
+  const form = readForm(tokens, packField.terms, Boolean(pack.size?.counted));
+  const valueOf = (type) => amounts.find((amount) => amount.type === type)?.value ?? 0;
+  const spf = amounts.find((amount) => amount.type === 'spf');
+  const parts = {
+    brand: brand.id,
+    suffixes: brand.suffixes,
+    brandWords: brandField.isCompany ? NONE : brandField.words,
+    name: sorted.name,
+    spelt: sorted.spelt,
+    labels: sorted.labels,
+    traits: sorted.traits,
+    told: sorted.told,
+    words: sorted.words,
+    figures: readFigures(amounts, tokens),
+    per: valueOf('per'),
+    spf: spf?.value ?? 0,
+    isSpfNamed:
+      Boolean(spf) && tokens[spf.from].place === 'head' && !form.uses.includes('sunscreen'),
+    protein: valueOf('protein'),
+    age: valueOf('age'),
+    form,
+    pack,
+    bundle: bundle
+      ? amounts.filter(({ type }) => /measure|count/.test(type)).map((a) => a.value)
+      : null,
+    isForSkin: forSkin,
+    isTradeName,
+    isMedicine: looksLikeMedicine({ name: sorted.name, form }, brand),
+    hasOneStrength: !isTradeName && hasOneStrength(sorted.name),
+    barcodes: NONE,
+    unprefixed: null,
+  };
+  const servings = valueOf('servings') || packField.servings || null;
+  return { parts, text, tokens, words, brand, brandField, isPrefixed, servings };
+}
+
+/** The parts, with the text and tokens that they were read from. */
+export function analyse({ title, brand, pack }) {
+  const clean = cleanText(title);
+  const text = clean.endsWith('...') ? clean.replace(CUT_SHORT, '') || clean : clean;
+  const brandField = readBrandField(String(brand ?? ''));
+  const packField = readPackField(String(pack ?? ''));
+  const words = split(text);
+  let own = leadingBrand(words);
+  if (!own.id && startsWithField(brandField, words, own.first)) {
+    own = leadingBrand(words, { isNamed: true });
+  }
+  const asWritten = { text, words, brand: own, brandField, packField, isPrefixed: false };
+  if (!needsPrefix(brandField, own, words, packField.isFramed)) return readTitle(asWritten);
+
+  const prefixed = `${brandField.name} ${text}`;
+  const longer = split(prefixed);
+  const reading = readTitle({
+    ...asWritten,
+    text: prefixed,
+    words: longer,
+    brand: leadingBrand(longer, { isNamed: true }),
+    isPrefixed: true,
+  });
+  // The field may have named the maker after all, so the title's own brand is kept as well.
+  if (own.isListed || (isStrong(words[own.first]?.term ?? PROTEIN_CLAIM) && own.id)) {
+    reading.parts.unprefixed = readTitle(asWritten).parts;
+  }
+  return reading;
+}
+
+/** Reads a listing, or a product's own name, brand and pack, into the parts that are compared. */
+export function readListing(listing) {
+  const { parts } = analyse(listing);
+  if (listing.barcodes?.length > 0) {
+    parts.barcodes = listing.barcodes.map(normaliseBarcode).filter(Boolean);
+  }
+  return parts;
+}

@@ -1,0 +1,96 @@
+import { decodeHTML } from 'entities';
+import { longestPhrase, lookUp, termOf } from './lexicon.js';
+
+const MAX_TEXT_LENGTH = 500;
+
+const PIECE =
+  /[a-z\u00c0-\u1fff\u3040-\ud7ff]+(?:'[a-z]+)?|\d{1,3}(?:,\d\d)?,\d{3}(?!\d)|\d+(?:\.\d+)?|(?<![a-z\d.])\.\d+|'s\b| -|- |\. |[|,;:()[\]{}!&+%/*]/g;
+
+const NUMBER = termOf('', 'number');
+const BREAK = termOf('', 'break');
+const SIGN = termOf('', 'sign');
+const SIGNS = new Set(['+', '%', '/', '*', "'s"]);
+const ABBREVIATED = 4;
+
+/** A store's text as plain, single-spaced characters, cut to a length that bounds all later work. */
+export function cleanText(value) {
+  let text = String(value ?? '').slice(0, MAX_TEXT_LENGTH);
+  // Some feeds escape twice: "&amp;amp;".
+  if (text.includes('&')) text = decodeHTML(decodeHTML(text));
+  if (/[^ -_a-~]/.test(text)) {
+    text = text
+      .replace(/[®™©]|\p{Cf}/gu, '')
+      .replace(/[‘’`´]/g, "'")
+      .replace(/[–—]/g, ' - ')
+      .replace(/[•·]/g, '|')
+      .replaceAll('×', 'x')
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[\s\p{Cc}\p{Extended_Pictographic}]/gu, ' ')
+      .slice(0, MAX_TEXT_LENGTH);
+  }
+  return (text.includes('  ') ? text.replace(/ +/g, ' ') : text).trim();
+}
+
+function tokenOf(text, term, start, end, glued) {
+  return { text, term, start, end, glued, value: 0, amount: null, place: '' };
+}
+
+/** Words, numbers, signs and breaks, each with its place in `text`, which is clean. */
+export function split(text) {
+  const lower = text.toLowerCase();
+  const tokens = [];
+  let previous = null;
+  PIECE.lastIndex = 0;
+  for (let match = PIECE.exec(lower); match; match = PIECE.exec(lower)) {
+    const piece = match[0];
+    const token = tokenOf(
+      piece,
+      BREAK,
+      match.index,
+      PIECE.lastIndex,
+      previous?.end === match.index,
+    );
+    const first = piece[0];
+    if (piece === '. ') {
+      // A full stop after a short word marks an abbreviation: "Dr. Ortho", "Liv. 52".
+      if (!previous || previous.text.length <= ABBREVIATED) continue;
+    } else if ((first >= '0' && first <= '9') || first === '.') {
+      token.term = NUMBER;
+      token.value = Number(piece.replaceAll(',', ''));
+    } else if (SIGNS.has(piece)) {
+      token.term = SIGN;
+    } else if (piece === '&' || (first >= 'a' && !'{|}'.includes(first))) {
+      token.text = piece === '&' ? 'and' : piece.includes("'") ? piece.replace("'", '') : piece;
+      token.term = lookUp(token.text).term;
+    }
+    tokens.push(token);
+    previous = token;
+  }
+  return tokens;
+}
+
+/** Makes one token of each phrase in the vocabulary: "face wash", "vitamin b 12". */
+export function joinPhrases(tokens, from = 0) {
+  const joined = [];
+  for (let index = from; index < tokens.length; index++) {
+    const token = tokens[index];
+    const node = isWord(token) ? lookUp(token.text) : null;
+    const phrase = node?.next && longestPhrase(node, tokens, index);
+    if (phrase && phrase.last > index) {
+      token.term = phrase.term;
+      token.text = phrase.term.word;
+      token.end = tokens[phrase.last].end;
+      index = phrase.last;
+    }
+    joined.push(token);
+  }
+  return joined;
+}
+
+export const isWord = (token) => token.term.word !== '';
+export const isNumber = (token) => token?.term === NUMBER;
+export const isBreak = (token) => token?.term === BREAK;
+
+/** True where a title ends or pauses. */
+export const isEdge = (token) => !token || token.term === BREAK;

@@ -1,0 +1,72 @@
+/**
+ * Brands with several words or spellings, brands that are ordinary words, and lines that are sold
+ * with and without their owner's name. An unlisted brand is read as the title's first word.
+ */
+export const BRANDS = `
+  optimum-nutrition=optimum muscleblaze=muscle-blaze healthkart=health-kart=hk-vitals=hkvitals
+  muscletech=muscle-tech myprotein=my-protein bigmuscles=big-muscles ultimate-nutrition
+  universal-nutrition as-it-is=asitis=as-it-is-nutrition fast-and-up=fast-up=fastandup=fast-n-up=fastup
+  gnc dymatize isopure avvatar nakpro oziva plix kapiva wellbeing-nutrition carbamide-forte
+  himalayan-organics truebasics=true-basics now-foods natures-bounty=nature-bounty
+  natures-velvet=nature-velvet natures-essence=nature-essence nature-made healthvit healthaid=health-aid
+  healthyhey=healthy-hey pure-nutrition zenith-nutrition the-whole-truth=whole-truth yoga-bar=yogabar
+  ritebite=rite-bite true-elements be-bodywise=bodywise man-matters power-gummies seven-seas=sevenseas
+  nutrilite=amway-nutrilite herbalife swisse centrum nutrela=patanjali-nutrela musclexp=muscle-xp inlife neuherbs boldfit
+  himalaya=himalaya-herbals=himalaya-wellness=himalaya-herbal=himalayas dabur zandu=emami-zandu patanjali=divya=patanjali-divya
+  baidyanath=baidyanath-nagpur=baidyanath-jhansi=shree-baidyanath=baidyanath-asli-ayurved
+  hamdard charak aimil dhootapapeshwar=shree-dhootapapeshwar vicco organic-india
+  sri-sri-tattva=sri-sri=srisri-tattva=sri-sri-ayurveda=sri-sri-tattva-shuddhta-ka-naam kerala-ayurveda
+  kottakkal=kottakkal-arya-vaidya-sala=arya-vaidya-sala=arya-vaidya-sala-kottakkal=kottakkal-ayurveda
+  dr-vaidyas=dr-vaidya=dr-vaidyas-new-age-ayurveda maharishi-ayurveda planet-ayurveda basic-ayurveda
+  kama-ayurveda jiva herbal-hills dr-morepen=morepen dr-ortho dr-reckeweg=reckeweg sbl
+  schwabe=dr-willmar-schwabe=willmar-schwabe=dr-willmar-schwabe-india bakson=baksons dr-batras=dr-batra
+  dr-sheths=dr-sheth the-derma-co=derma-co=dermaco=thedermaco the-face-shop=face-shop
+  the-body-shop=body-shop the-moms-co=moms-co the-man-company the-ordinary forest-essentials
+  wow=wow-skin-science=wow-life-science mamaearth=mama-earth mcaffeine=m-caffeine minimalist plum
+  dot-and-key=dot-key clean-and-clear=clean-clear=clean-n-clear glow-and-lovely=glow-lovely
+  fair-and-lovely fair-and-handsome lacto-calamine la-shield la-roche-posay loreal=loreal-paris=l-oreal
+  garnier=garnier-skin-naturals ponds=pond lakme nivea olay neutrogena cetaphil cerave aveeno sebamed
+  bioderma avene=eau-thermale-avene vaseline dove simple joy biotique=biotique-bio vlcc jovees
+  lotus-herbals lotus-botanicals lotus-professional everyuth=everyuth-naturals aroma-magic=blossom-kochhar-aroma-magic
+  st-botanica=stbotanica oriental-botanics good-vibes natural-vibes just-herbs khadi-natural
+  khadi-essentials swiss-beauty faces-canada bombay-shaving-company bella-vita=bellavita re-equil=reequil
+  earth-rhythm bio-oil parachute=parachute-advansed boroplus=boro-plus=emami-boroplus=emami-boro-plus=himani-boroplus boroline johnsons=johnson
+  gemblue-biocare so-sweet sugar-free-gold sugar-free-natura sugar-free-green
+  horlicks bournvita=bourn-vita complan boost ensure pediasure=pedia-sure protinex glucon-d=glucond
+  resource saffola fittify=saffola-fittify hajmola=dabur-hajmola gulabari=dabur-gulabari
+  pudin-hara=dabur-pudin-hara honitus=dabur-honitus volini moov iodex
+  vicks eno digene dettol savlon amrutanjan tiger-balm itch-guard ring-guard refresh
+  tata-1-mg=tata-1mg apollo-pharmacy=apollo-life pharmeasy liveasy=liv-easy everherb netmeds
+`;
+
+/** Brands that stand for one formula, so that naming its ingredients adds nothing. */
+export const TRADE_NAMES = `
+  becosules zincovit revital supradyn limcee celin evion neurobion centrum becadexamin cobadex folvite
+  uprise calcirol depura arachitol seacod maxirich maxepa polybion nurokind methycobal beplex wellman
+  wellwoman shelcal calcimax ostocalcium gemcal cipcal calcimust dexorange livogen orofer autrin
+  tonoferon zinconia dolo crocin calpol pacimol electral enerzal glucon-d protinex threptin betadine
+`;
+
+/** Short names that mean the brand only as a title's first word, or beside the full name. */
+export const BRAND_INITIALS = { on: 'optimum-nutrition', mb: 'muscleblaze', hk: 'healthkart' };
+
+/** Companies that stores give as the brand, though the pack is sold under another name. */
+export const MAKERS = `
+  abbott cipla gsk glaxo glaxosmithkline pfizer sanofi novartis bayer merck lupin alkem mankind torrent
+  intas zydus cadila glenmark ipca usv fdc wockhardt piramal reckitt alembic aristo macleods ajanta
+  emcure eris galderma haleon hul unilever janssen boehringer astrazeneca danone nutricia meyer
+  nestle cadbury emami amway
+`;
+
+/** Any of these in a brand field marks it as a company's name. */
+export const COMPANY_WORDS = `
+  mfr mkt ltd limited pvt private llp inc corp corporation gmbh llc pharmaceuticals pharmaceutical
+  laboratories industries enterprises enterprise ventures international company works
+`;
+
+/** Brand fields that name no brand. A store's own name counts only when the title has it too. */
+export const NO_BRANDS = `
+  generic unbranded unknown na none null other others tata-1-mg pharmeasy netmeds apollo-pharmacy
+`;
+
+export const HONORIFICS = `dr doctor sri shri shree st mr`;

@@ -1,0 +1,65 @@
+import { setOf } from './list.js';
+
+/** Forms that are counted, and that outrank any other: "Fish Oil Capsules" are capsules. */
+export const DOSE_FORMS = `
+  tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets
+  capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=capsul=licaps
+  gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille injection=inj inhaler
+  rotacap=rotacaps respule suppository=suppositories pessary=pessaries patch=patches=plaster
+  bar diskette
+`;
+
+/** Counted, but with another form inside. */
+export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags ampoule`;
+
+/** What a product for the skin or hair does. */
+export const USES = `
+  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes
+  body-wash=bodywash=shower-gel hand-wash=handwash scrub=facescrub=exfoliator
+  mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
+  sunscreen=sunblock=sun-screen=sun-block=suncream soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar
+  shampoo conditioner kit bleach primer sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste
+  talc=dusting-powder mist
+`;
+
+export const TEXTURES = `
+  gel=jel cream=creme=crme=creams lotion ointment=oint balm=rub emulsion spray roll-on=rollon
+  oil=tel=tail=taila=tailam=thailam=thaila powder=churna=churan=choorna=choornam=churnam=pwd
+  granules=granule syrup=syp=syr suspension=susp expectorant drops=drop solution liquid tonic
+  juice=swaras paste=avaleha=avaleh jelly resin stick liniment dilution tincture=mother-tincture
+  paint
+`;
+
+/** Loose names, each with the textures that a store may mean by it. */
+export const LOOSE_TEXTURES = {
+  liquid: setOf('syrup suspension solution tonic juice drops expectorant dilution'),
+  tonic: setOf('syrup paste'),
+  solution: setOf('drops syrup'),
+  syrup: setOf('expectorant'),
+  powder: setOf('granules'),
+};
+
+/** Stores often leave these out, as the name implies them. */
+export const IMPLIED_FORMS = setOf('tablet capsule powder granules paste liquid tonic syrup');
+
+export const FLUIDS = setOf(`
+  lotion oil syrup suspension expectorant drops solution liquid tonic juice spray roll-on liniment
+  dilution tincture cleanser body-wash hand-wash toner serum shampoo mist mouthwash sanitizer
+`);
+
+export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick');
+
+/** Where it is applied. The first two are often left out; the others make another product. */
+export const BROAD_SITES = `face=facial body`;
+export const NARROW_SITES = `
+  eye=eyes=under-eye=undereye=ophthalmic ear nasal=nose lip hand foot=feet=heel hair=scalp beard
+  vaginal=intimate underarm
+`;
+
+export const REFILLS = `refill=pouch=carton=bib=refil`;
+export const JARS = `jar=tin=pet-jar`;
+
+export const MEDICINE_FORMS = setOf(`
+  tablet capsule injection inhaler rotacap respule suppository syrup suspension expectorant drops
+  ointment solution
+`);

@@ -1,0 +1,88 @@
+/** Ingredients, by the category that they point to. */
+export const INGREDIENTS = {
+  vitamins: `
+    multivitamin=multivitamins=multi-vitamin=multi-vitamins=multivit=multi-vit
+    vitamin-a=vit-a vitamin-c=vit-c=ascorbic-acid vitamin-e=vit-e vitamin-k=vit-k
+    vitamin-d=vit-d=vitamin-d-3=vit-d-3=d-3=cholecalciferol vitamin-k2=vitamin-k-2=k-2=k-2-7=vitamin-k-2-7
+    vitamin-b12=vitamin-b-12=vit-b-12=b-12=methylcobalamin=mecobalamin vitamin-b1=vitamin-b-1=thiamine
+    vitamin-b2=vitamin-b-2=riboflavin vitamin-b3=vitamin-b-3=b-3=niacin vitamin-b5=vitamin-b-5=b-5
+    vitamin-b6=vitamin-b-6=b-6=pyridoxine b-complex=vitamin-b-complex=vit-b-complex=bcomplex
+    biotin=vitamin-b-7 folic=folic-acid=folate=vitamin-b-9 omega3=omega-3 omega369=omega-3-6-9 omega
+    fish-oil=fishoil cod-liver-oil=cod-liver krill=krill-oil salmon flaxseed=flax-seed=flax=flaxseeds=flax-seeds
+    primrose=evening-primrose dha epa coq10=coq-10=co-q-10=coenzyme-q-10=co-enzyme-q-10=q-10 melatonin
+    glutathione collagen probiotic prebiotic lutein zeaxanthin astaxanthin resveratrol lycopene
+    glucosamine chondroitin msm lipoic=alpha-lipoic=alpha-lipoic-acid inositol choline quercetin
+    spirulina chlorella ginkgo=ginkgo-biloba=gingko ginseng milk-thistle=silymarin cranberry grape-seed=grapeseed
+    theanine keratin lecithin enzyme fibre=fiber colostrum berberine saw-palmetto maca valerian
+    carotene nac=acetyl-cysteine echinacea elderberry bilberry
+  `,
+  minerals: `
+    calcium magnesium zinc iron=ferrous selenium chromium potassium iodine copper boron manganese
+  `,
+  protein: `
+    whey protein=proteins casein gainer pea soy=soya peanut-butter=peanutbutter almond-butter albumen
+  `,
+  fitness: `
+    creatine bcaa eaa glutamine arginine carnitine citrulline alanine taurine leucine lysine hmb zma cla
+    pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
+    nitric-oxide testosterone=testo tribulus garcinia=garcinia-cambogia green-coffee mct glucose dextrose
+    maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb
+  `,
+  ayurveda: `
+    ashwagandha=ashvagandha=aswagandha=ashwagandh=ashwaganda=asvagandha shilajit=shilajeet=silajit=shilajith
+    chyawanprash=chyavanprash=chyawanprasha=chyavanaprasha=chyavanaprasam=chyavanaprash=chawanprash=chyawanprasham=chywanprash
+    triphala=trifala=trifla=triphla amla=amalaki=aamla=awla giloy=guduchi=giloe tulsi=tulasi neem=nim
+    brahmi=bacopa shatavari=satavari=shatavar=satawar arjuna=arjun haritaki=harad=harde=haritki baheda=bibhitaki
+    turmeric=haldi=haridra curcumin moringa=shigru karela jamun methi=fenugreek gokshura=gokhru=gokshur
+    musli=moosli safed kaunch=kapikachhu mulethi=yashtimadhu=licorice=liquorice manjistha=manjishtha
+    punarnava shankhpushpi=shankhapushpi jatamansi tagara=tagar guggul=guggulu=guggal=gugglu shallaki=boswellia
+    gymnema=gymnema-sylvestre=gudmar=meshashringi vasaka=vasa trikatu sitopaladi avipattikar hingwashtak
+    dashmool=dashamoola bhringraj=bhringaraj=bhringa kalonji isabgol=psyllium=isabgul senna noni
+    aloe=aloe-vera=aloevera wheatgrass=wheat-grass barley alfalfa garlic=lasuna ginger=sunthi=adrak
+    pepper piperine=bioperine cinnamon=dalchini clove ajwain hing bael kutki kalmegh nirgundi ashoka lodhra
+    vati=bati=gutika=gulika=vatika ras=rasa bhasma pishti kadha=kwath=kashayam=kashaya=kwatham=kada
+    asava=asav=asavam arishta=arishtam=arisht ghrita=ghritam=ghrit rasayan=rasayana=rasayanam lehyam=leham
+    mahanarayan chandraprabha kumkumadi gulkand gond swarna=swarn=suvarna ark pak majun
+  `,
+  skincare: `
+    niacinamide hyaluronic salicylic glycolic lactic kojic azelaic mandelic ferulic retinol ceramide
+    peptide arbutin=alpha-arbutin aha bha pha squalane bakuchiol cica=centella benzoyl tranexamic urea
+    glycerin=glycerine calamine charcoal clay=mud multani=multani-mitti ubtan tea-tree=teatree
+    shea argan jojoba rosehip olive sandalwood=sandal=chandan lavender jasmine hibiscus chamomile
+    rosemary eucalyptus lemongrass cucumber tomato carrot avocado walnut apricot rice oat=oatmeal
+    seaweed pearl snail bamboo onion castor sesame mustard wheatgerm petroleum rose-water=rosewater=gulab-jal
+  `,
+  medicines: `
+    paracetamol=acetaminophen ibuprofen aspirin diclofenac aceclofenac nimesulide naproxen mefenamic
+    cetirizine levocetirizine fexofenadine loratadine montelukast phenylephrine chlorpheniramine ambroxol
+    dextromethorphan guaifenesin pantoprazole omeprazole rabeprazole esomeprazole ranitidine famotidine
+    domperidone ondansetron loperamide lactulose bisacodyl simethicone metformin glimepiride amlodipine
+    telmisartan losartan atenolol atorvastatin rosuvastatin thyroxine amoxicillin=amoxycillin azithromycin
+    cefixime ciprofloxacin ofloxacin metronidazole doxycycline albendazole fluconazole clotrimazole
+    ketoconazole luliconazole terbinafine mupirocin povidone=povidone-iodine chlorhexidine minoxidil
+    xylometazoline oxymetazoline nicotine ors saline insulin
+  `,
+};
+
+/** Tastes that are a flavour wherever they stand in the title of something swallowed. */
+export const FLAVOURS = `
+  chocolate=choco=chocolaty=chocolatey vanilla strawberry mango banana orange pineapple blueberry
+  raspberry watermelon litchi=lychee guava peach cola caramel butterscotch toffee kulfi malai rabri
+  thandai cookie=cookies=cookies-and-cream=cookies-n-cream=cookie-and-cream brownie fudge mocha
+  cappuccino latte hazelnut bubblegum=bubble-gum mixed-fruit=mix-fruit=mixed-fruits fruit-punch
+  tutti-frutti unflavoured=unflavored=flavourless=flavorless=plain malt blackcurrant=black-currant
+`;
+
+/** Tastes that may as well be an ingredient that the description praises. */
+export const TASTES = `
+  lemon=nimbu lime mint=pudina peppermint spearmint menthol honey coffee cafe cocoa milk almond=badam
+  kesar=saffron elaichi=cardamom pista=pistachio coconut apple green-apple grape berry=berries cherry
+  pomegranate=anar papaya kiwi melon citrus rose jeera imli saunf paan masala jaggery=gur
+  green-tea ice-cream=icecream butter beetroot
+`;
+
+/** Besides Ayurvedic herbs, what a brand nearly always sells in one strength. */
+export const SOLD_IN_ONE_STRENGTH = `
+  flaxseed cod-liver-oil primrose spirulina chlorella milk-thistle grape-seed cranberry ginkgo ginseng
+  garcinia green-coffee green-tea tribulus maca saw-palmetto apple-cider-vinegar arginine carnitine cla
+`;

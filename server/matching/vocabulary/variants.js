@@ -1,0 +1,33 @@
+/** Words that make another product of the same line. Any word of one or two letters is one too. */
+export const LINE_WORDS = `
+  plus forte=fort gold silver platinum diamond max=maxx pro ultra advance=advanced extra double
+  triple super duo trio total active=activ rapid lite=light mini mega strong special xl xxl xtra
+  prime elite black red blue green white pink yellow purple brown raw isolate=iso hydrolysed=hydrolyzed=hydro
+  beginner=beginners performance sport=sports cold flu spas kid-tab dsr xt neo next ace
+  intense=intensive matte=mattifying tinted foaming=foam waterproof micellar peel-off=peeloff=peel sheet
+  crunchy=crunch creamy unsweetened diabetic=diabetes keto lean mass slim power
+  sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
+  dt=dispersible sr=sustained-release er=extended-release pr=prolonged-release
+  cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
+  fragrance-free=unscented
+`;
+
+/** Line words that are ordinary praise once the name is over: "advanced formula", "extra care". */
+export const PRAISE = `
+  ultra advance extra double triple super total active rapid lite strong special raw performance
+  intense matte power pro max cold flu diabetic lean mass slim prime sport white black green red
+  fragrance-free foaming creamy keto brown next plus
+`;
+
+export const AUDIENCES = `
+  men=man=mens=male=him=gents women=woman=womens=female=her=ladies
+  kids=kid=child=children=childrens=junior=jr=paediatric=pediatric=ped=paed=toddler
+  baby=babies=infant teen=teenager senior=elderly mother=mothers=mom=mama=prenatal=pregnancy
+`;
+
+export const TIMES = `day night=overnight=nite`;
+
+export const SKIN_TYPES = `oily dry sensitive normal combination`;
+
+/** Ways of taking a tablet that stores often leave out, though two of them never agree. */
+export const INTAKES = `chewable=chew effervescent=fizz sublingual`;
