@@ -2,9 +2,10 @@ import pino from 'pino';
 
 /**
  * What the commands share. Each part is loaded and opened when first asked for, so that a command
- * pays only for what it uses; `close` closes them in reverse.
+ * pays only for what it uses; `close` closes them in reverse. Several contexts can be given one
+ * `runningMarket` in place of a sample market each.
  */
-export function createContext(config) {
+export function createContext(config, runningMarket) {
   const logger = pino(
     {
       level: config.logLevel,
@@ -43,7 +44,7 @@ export function createContext(config) {
     (await import('./stores/index.js')).openStores({
       settings: config.stores,
       db: await db(),
-      origins: (await market())?.origins,
+      origins: (runningMarket ?? (await market()))?.origins,
       onCall: (await metrics()).storeCall,
     }),
   );
@@ -52,5 +53,5 @@ export function createContext(config) {
     for (const closer of closers.splice(0)) await closer();
   }
 
-  return { config, logger, db, places, metrics, catalogue, market, stores, close };
+  return { config, logger, db, places, metrics, catalogue, stores, close };
 }

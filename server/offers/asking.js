@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../rules/time.js';
 import { pinArea } from './areas.js';
 import { findListing } from './findListing.js';
-import { answerFor, findingOf, isReusable, lacksDelivery, notServed } from './recall.js';
+import { findingOf, isReusable, lacksDelivery, notServed } from './recall.js';
 
 const RENEW_AREA_MS = 5 * MINUTE_MS;
 
@@ -40,7 +40,7 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
     const { served, area } = await store.locate(place, options);
     const found = served ? area : null;
     const isNews = said?.area !== found || Date.now() - said.checkedAt > RENEW_AREA_MS;
-    if (store.scope !== 'country' && isNews) await memory.saveArea(store.id, place.pin, found);
+    if (store.confirmsCoverage && isNews) await memory.saveArea(store.id, place.pin, found);
     return found;
   }
 
@@ -57,7 +57,8 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
     const { store } = standing;
     if (area !== standing.area) {
       // The store has only now named this PIN's city, and another PIN there may have asked already.
-      const filed = answerFor(await memory.answers([product.id], [area]), store.id, area);
+      const answers = await memory.answers([product.id], [area]);
+      const filed = answers.find((answer) => answer.storeId === store.id);
       if (isReusable(filed, Date.now())) return { answer: filed };
     }
     const found = await findListing({ store, product, place, ref, options, catalogue });
@@ -74,23 +75,25 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
   }
 
   /**
-   * One store's finding for a product at a place; rejects if the store gave none. Where the
-   * delivery time is a further call, `onPrice` first gets the finding without it, and a question
-   * with no `onPrice` leaves that call unmade. `answer` is a reusable price that lacks only that.
+   * One store's finding for a product at a place; rejects if the store gave none. `onProgress`
+   * hears what to fall back on as that changes: where the delivery time is a further call, the
+   * offer without it. With no `onProgress` that call is not made. `answer` is a reusable price
+   * that lacks only its delivery time.
    */
   async function ask(question) {
-    const { standing, product, place, options, onPrice } = question;
+    const { standing, product, place, options, onProgress } = question;
     const { store } = standing;
     let fetched = { answer: question.answer };
     if (!fetched.answer) {
       const area = await locate(standing, place, options);
       if (!area) return notServed(store, false);
+      if (!standing.reaches) onProgress?.({ store, status: 'failed' });
       fetched = await shared(options, [store.id, product.id, area], () => price(question, area));
     }
 
     const { answer, quote, quotedPin } = fetched;
-    if (!onPrice || !lacksDelivery(store, answer)) return findingOf(store, answer);
-    onPrice(findingOf(store, answer));
+    if (!onProgress || !lacksDelivery(store, answer)) return findingOf(store, answer);
+    onProgress(findingOf(store, answer));
     const ownQuote = quotedPin === place.pin && quote;
     const local = await shared(options, [store.id, product.id, place.pin, 'delivery'], () =>
       withDelivery(store, answer, ownQuote, place, options),

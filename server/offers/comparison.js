@@ -40,10 +40,10 @@ export async function runComparison(product, place, { mayAsk, onResult }, parts)
     let unanswered = open.length;
     async function askInTime(slot) {
       const { store } = slot.standing;
-      const onPrice = (finding) => (slot.finding = finding);
+      const onProgress = (finding) => (slot.finding = finding);
       const question = { ...slot, product, place, ref: refs.get(store.id), options: SHOPPER };
       const answered = asking
-        .ask({ ...question, onPrice })
+        .ask({ ...question, onProgress })
         .catch((error) => asking.noteFailure(store, error));
       const finding = await Promise.race([answered, deadline.ending]);
       if (finding) {

@@ -18,13 +18,13 @@ export const lacksDelivery = (store, answer) =>
 
 /**
  * A store's newest answer for an area. A city's price is copied to a PIN together with that PIN's
- * delivery time, and the copy serves until the city's price is fetched again.
+ * delivery time, and the copy serves until it is too old to reuse.
  */
-export function answerFor(answers, storeId, area, pin) {
+function answerFor(answers, storeId, area, pin, now) {
   const filed = (name) => answers.find((row) => row.storeId === storeId && row.area === name);
   const wide = filed(area);
   const copy = wide && pin && filed(pinArea(pin));
-  return copy?.fetchedAt >= wide?.fetchedAt ? copy : wide;
+  return isReusable(copy, now) || copy?.fetchedAt >= wide?.fetchedAt ? copy : wide;
 }
 
 /** How closely a feed row names the PIN: 0 if it is national, -1 if it does not hold there. */
@@ -78,7 +78,7 @@ export function recall(standing, known, { pin, fedStores, now }) {
   // A feed row that names the PIN outranks the coverage table, but not the store's own refusal.
   if (!reaches && (said || !row)) return { settled: decided, finding: notServed(store, estimated) };
 
-  const answer = answerFor(known.answers, store.id, area, pin);
+  const answer = answerFor(known.answers, store.id, area, pin, now);
   if (isReusable(answer, now)) {
     return { settled: true, finding: findingOf(store, answer), answer };
   }

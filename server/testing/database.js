@@ -21,7 +21,7 @@ export function emptyDatabase() {
   const url = process.env.TEST_DATABASE_URL;
   return url
     ? { url, schema: `test_${randomUUID().replaceAll('-', '')}` }
-    : { file: path.join(scratchFolder(), 'test.db') };
+    : { file: path.join(scratchFolder(), 'prices.db') };
 }
 
 /** Opens a database for the test `t` and closes it afterwards. Pass `settings` to share one. */

@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import { DAY_MS } from '../../rules/time.js';
+import { emptyDatabase } from '../testing/database.js';
+import { runCli } from '../testing/serverProcess.js';
+import { needsShared, sharedPath } from '../testing/sharedData.js';
+import {
+  DOLO,
+  databaseEnv,
+  eventually,
+  importFeed,
+  testMarket,
+  testServer,
+} from '../testing/testServer.js';
+
+const TITLE = 'Dolo 650 Tablet 15s';
+
+async function serverWithFeed(t, lines, options) {
+  const database = emptyDatabase();
+  await importFeed(database, lines);
+  return { ...(await testServer(t, { database, ...options })), database };
+}
+
+const columns = (offers, ...names) => offers.map((offer) => names.map((name) => offer[name]));
+
+test('equal prices go to the faster store, and a sold-out one is last in lists too', async (t) => {
+  const server = await serverWithFeed(t, [
+    'store,title,price,delivery,stock',
+    `amazon,${TITLE},210,,in stock`,
+    `apollo,${TITLE},199,today,in stock`,
+    `blinkit,${TITLE},199,10 min,in stock`,
+    `netmeds,${TITLE},150,,out of stock`,
+  ]);
+  const { offers } = await server.compare(DOLO, '560001');
+  assert.deepEqual(columns(offers, 'storeId', 'price'), [
+    ['blinkit', 199],
+    ['apollo', 199],
+    ['amazon', 210],
+    ['netmeds', 150],
+  ]);
+  assert.deepEqual(columns(offers.slice(0, 2), 'etaMinutes', 'etaLabel'), [
+    [10, 'in 10 min'],
+    [1440, 'today'],
+  ]);
+  const { items } = await server.get(`/products/prices?ids=${DOLO}&pin=560001`);
+  assert.equal(items[0].lowestPrice, 199);
+});
+
+test('a row holds at the PINs it names, and a quick store only where it delivers', async (t) => {
+  const server = await serverWithFeed(t, [
+    'store,title,price,pin',
+    `apollo,${TITLE},30,`,
+    `apollo,${TITLE},32,560`,
+    `apollo,${TITLE},33,560034`,
+    `netmeds,${TITLE},31,110001`,
+    `zepto,${TITLE},34,`,
+  ]);
+  const pricesAt = async (pin) =>
+    Object.fromEntries(columns((await server.compare(DOLO, pin)).offers, 'storeId', 'price'));
+  assert.deepEqual(await pricesAt('560034'), { apollo: 33, zepto: 34 });
+  assert.deepEqual(await pricesAt('560001'), { apollo: 32, zepto: 34 });
+  assert.deepEqual(await pricesAt('110001'), { apollo: 30, netmeds: 31, zepto: 34 });
+
+  const { statuses } = await server.compare(DOLO, '797112');
+  assert.deepEqual([statuses.zepto, statuses.blinkit], ['not_served', 'link_only']);
+});
+
+test('an old row stands below current ones, with its true age', async (t) => {
+  const captured = new Date(Date.now() - 3 * DAY_MS).toISOString();
+  const server = await serverWithFeed(t, [
+    'store,title,price,captured,delivery',
+    `blinkit,${TITLE},28,${captured},10 min`,
+    `netmeds,${TITLE},31,,`,
+  ]);
+  const { offers } = await server.compare(DOLO, '560001');
+  assert.deepEqual(columns(offers, 'price', 'stale', 'etaSource'), [
+    [31, false, 'typical'],
+    [28, true, 'typical'],
+  ]);
+  assert.equal(offers[1].fetchedAt, captured);
+});
+
+test("links stay on the store's own hosts, with the operator's tag and fee", async (t) => {
+  const env = { APOLLO_AFFILIATE_QUERY: 'ref=ours', APOLLO_DELIVERY_FEE: '49' };
+  const lines = [
+    'store,title,price,url',
+    `apollo,${TITLE},30,http://www.apollopharmacy.in/otc/dolo`,
+    `netmeds,${TITLE},31,https://www.netmeds.com.example/dolo`,
+    `pharmeasy,${TITLE},32,`,
+  ];
+  const { offers } = await (await serverWithFeed(t, lines, { env })).compare(DOLO, '560001');
+  assert.equal(offers[0].url, 'https://www.apollopharmacy.in/otc/dolo?ref=ours');
+  assert.match(offers[1].url, /^https:\/\/www\.netmeds\.com\/products\/\?q=/);
+  assert.match(offers[2].url, /^https:\/\/pharmeasy\.in\/search\/all\?name=/);
+  assert.deepEqual(columns(offers, 'fees').flat(), [{ delivery: 49 }, null, null]);
+});
+
+test('a live answer beats a feed row, which stands in when the store fails', async (t) => {
+  const market = await testMarket(t, { faults: { apollo: 500 } });
+  const lines = ['store,title,price', `apollo,${TITLE},25.01`, `netmeds,${TITLE},25.02`];
+  const { offers } = await (await serverWithFeed(t, lines, { market })).compare(DOLO, '560001');
+  const prices = Object.fromEntries(columns(offers, 'storeId', 'price'));
+  assert.equal(prices.apollo, 25.01);
+  assert.equal(prices.netmeds, market.truth('netmeds', DOLO, '560001').price / 100);
+});
+
+test('a running server picks up a new feed', async (t) => {
+  const server = await serverWithFeed(t, ['store,title,price', `apollo,${TITLE},30`]);
+  assert.equal((await server.compare(DOLO, '560001')).offers[0].price, 30);
+  await importFeed(server.database, ['store,title,price', `apollo,${TITLE},31`]);
+  await eventually(async () => (await server.compare(DOLO, '560001')).offers[0].price === 31);
+});
+
+test('real listings give Dolo 650 its two old offers', needsShared('listings'), async (t) => {
+  const database = emptyDatabase();
+  const files = readdirSync(sharedPath('listings')).map((name) => sharedPath(`listings/${name}`));
+  assert.equal((await runCli(['import', ...files], { env: databaseEnv(database) })).code, 0);
+  const server = await testServer(t, { database });
+
+  const { items } = await server.get('/products/search?q=dolo+650&pin=560001');
+  const strips = items.filter((item) => /^dolo\b/i.test(item.name) && /^15 /.test(item.packSize));
+  assert.deepEqual(columns(strips, 'id', 'lowestPrice', 'lowestPriceStale'), [[DOLO, 30.15, true]]);
+  const { offers } = await server.compare(DOLO, '560001');
+  assert.deepEqual(columns(offers, 'storeId', 'price', 'stale'), [
+    ['apollo', 30.15, true],
+    ['tata1mg', 34.27, true],
+  ]);
+  assert.match(offers[0].url, /\/dolo-650mg-tablet/);
+  assert.match(offers[1].url, /\/dolo-650-tablet/);
+});
