@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import ToastHost from './src/components/ToastHost';
 import { API_URL } from './src/config/server';
+import { useOfferExpiry } from './src/hooks/useOfferExpiry';
 import { useOutboundDelivery } from './src/hooks/useOutboundDelivery';
 import { useReminderUpkeep } from './src/hooks/useReminderUpkeep';
 import { useStartUp } from './src/hooks/useStartUp';
@@ -16,6 +17,7 @@ import { colors } from './src/styles';
 const LoadedApp = () => {
   useReminderUpkeep();
   useOutboundDelivery();
+  useOfferExpiry();
 
   return <RootNavigator />;
 };

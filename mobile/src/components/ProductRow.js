@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLibraryStore } from '../state/libraryStore';
+import { useOpenProduct } from '../hooks/useOpenProduct';
 import { colors, space } from '../styles';
 import { listPriceText } from '../utils/listPrice';
 import { joinFacts } from '../utils/text';
@@ -15,14 +14,13 @@ import ProductImage from './ProductImage';
  * itself say when they are samples; without `now` the row shows no price.
  */
 const ProductRow = ({ product, now, onOpen, style }) => {
-  const navigation = useNavigation();
+  const openProduct = useOpenProduct();
   const price = now && listPriceText(product, now);
   const facts = joinFacts(product.brand, product.packSize);
 
   const handlePress = () => {
-    onOpen?.();
-    useLibraryStore.getState().noteView(product);
-    navigation.navigate('Product', { productId: product.id });
+    openProduct(product);
+    onOpen?.(product);
   };
 
   return (

@@ -1,13 +1,13 @@
 import { useCallback, useEffect, useState } from 'react';
 import { failureOf } from '../services/api';
-import { useOnline } from './useOnline';
+import { useNetworkStore } from '../state/networkStore';
 
 /**
- * Runs `request(signal)`, a memoised function or null, and again on `retry` or when the connection
- * changes. An answer is only ever given for the current `request`, so a late one cannot show.
+ * Runs `request(signal)`, a memoised function or null, and again on `retry` or, after a failure,
+ * when the connection returns. An answer is only given for the current `request`, so a late one
+ * cannot show.
  */
 export function useRequest(request) {
-  const online = useOnline();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
 
@@ -28,15 +28,22 @@ export function useRequest(request) {
       (error) => settle({ failure: failureOf(error) }),
     );
     return () => controller.abort();
-  }, [request, attempt, online]);
+  }, [request, attempt]);
 
   const retry = useCallback(() => setAttempt((count) => count + 1), []);
 
   const isCurrent = outcome.request === request;
   const settled = isCurrent && outcome.attempt === attempt;
+  const failure = settled ? outcome.failure : undefined;
+
+  useEffect(() => {
+    if (failure !== 'unreachable') return undefined;
+    return useNetworkStore.subscribe(({ online }) => online && retry());
+  }, [failure, retry]);
+
   return {
     data: isCurrent ? outcome.data : undefined,
-    failure: settled ? outcome.failure : undefined,
+    failure,
     loading: Boolean(request) && !settled,
     retry,
   };

@@ -31,20 +31,18 @@ const RootNavigator = () => {
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
-        {isSetUp && (
+        {isSetUp ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="PinEntry" component={PinEntryScreen} />
             <Stack.Screen name="Category" component={CategoryScreen} />
             <Stack.Screen name="Product" component={ProductScreen} />
             <Stack.Screen name="Scanner" component={ScannerScreen} />
             <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
           </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={PinEntryScreen} />
         )}
-        <Stack.Screen
-          name="PinEntry"
-          component={PinEntryScreen}
-          navigationKey={isSetUp ? 'change' : 'first'}
-        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -26,7 +26,7 @@ export const useProfileStore = createPersistedStore('profile', {
 export const usePin = () => useProfileStore((profile) => profile.pin);
 
 /** Until this is true the app shows only PIN entry. */
-export const useIsSetUp = () =>
-  useProfileStore((profile) =>
-    Boolean(profile.pin && profile.disclaimerAcceptedAt && profile.installId),
-  );
+export const isSetUp = ({ pin, disclaimerAcceptedAt, installId }) =>
+  Boolean(pin && disclaimerAcceptedAt && installId);
+
+export const useIsSetUp = () => useProfileStore(isSetUp);

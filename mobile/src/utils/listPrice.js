@@ -1,5 +1,5 @@
 import { formatRupees } from '../../../rules/money.js';
-import { offersAt } from '../../../rules/offers.js';
+import { OFFER_FRESH_MS, offersAt } from '../../../rules/offers.js';
 import { ageLabel } from '../../../rules/time.js';
 
 /** A list item's lowest price as it stands at `now`: `{ price, stale, fetchedAt }` or undefined. */
@@ -18,9 +18,18 @@ export function listPriceText(item, now) {
   const lowest = lowestPriceAt(item, now);
   if (!lowest) return { note: item.pricePending ? 'Checking prices…' : 'Open to compare stores' };
   const age = ageLabel(lowest.fetchedAt, now);
-  return {
-    figure: formatRupees(lowest.price),
-    note: lowest.stale ? `old price, ${age}` : `lowest seen, ${age}`,
-    old: lowest.stale,
-  };
+  const figure = formatRupees(lowest.price);
+  if (lowest.stale) return { figure, note: `old price, ${age}`, old: true };
+  const isRecent = now - Date.parse(lowest.fetchedAt) < OFFER_FRESH_MS;
+  return { figure, note: isRecent ? 'lowest price' : `lowest price ${age}` };
+}
+
+export const showsSamplePrice = (item) => item.sample && item.lowestPrice != null;
+
+/** False once prices that arrived after the list was sorted have left it out of order. */
+export function isSortedByPrice(items) {
+  const prices = items.map((item) =>
+    item.lowestPrice == null || item.lowestPriceStale ? Infinity : item.lowestPrice,
+  );
+  return prices.every((price, index) => index === 0 || prices[index - 1] <= price);
 }

@@ -10,14 +10,14 @@ import TextField from '../../components/TextField';
 import { DISCLAIMER } from '../../config/wording';
 import { PIN_LENGTH, usePinForm } from '../../hooks/usePinForm';
 import { feelSuccess } from '../../services/haptics';
-import { useIsSetUp, useProfileStore } from '../../state/profileStore';
+import { useProfileStore } from '../../state/profileStore';
 import { colors, space, typography } from '../../styles';
 import Welcome from './Welcome';
 
 const PIN_MASK = Array(PIN_LENGTH).fill(/\d/);
 
-const PinEntryScreen = ({ navigation }) => {
-  const isChange = useIsSetUp();
+const PinEntryScreen = ({ navigation, route }) => {
+  const isChange = route.name === 'PinEntry';
   const { pin: currentPin, setPlace } = useProfileStore();
   const form = usePinForm((place) => {
     feelSuccess();

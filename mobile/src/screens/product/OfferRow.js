@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { isBuyable, isFast } from '../../../../rules/offers.js';
+import { storeName } from '../../../../rules/stores.js';
+import { ageLabel } from '../../../../rules/time.js';
+import AppText from '../../components/AppText';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { useLayout } from '../../hooks/useLayout';
+import { colors, space } from '../../styles';
+import { etaText } from '../../utils/offerText';
+import OfferFacts from './OfferFacts';
+import OfferPrice from './OfferPrice';
+import StoreMark from './StoreMark';
+
+const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
+  const { cramped } = useLayout();
+  const store = storeName(offer.storeId);
+  const quick = isBuyable(offer) && isFast(offer);
+
+  return (
+    <Card testID="offer" style={[styles.card, !offer.inStock && styles.soldOut]}>
+      {(isCheapest || isFastest || offer.stale) && (
+        <View style={styles.badges}>
+          {isCheapest && <Badge title="Cheapest" tone="good" icon="pricetag" />}
+          {isFastest && <Badge title="Fastest" tone="accent" icon="flash" />}
+          {offer.stale && (
+            <Badge title={`Updated ${ageLabel(offer.fetchedAt, now)}`} tone="warning" icon="time" />
+          )}
+        </View>
+      )}
+      <View style={styles.top}>
+        <StoreMark storeId={offer.storeId} muted={!offer.inStock} />
+        <View style={styles.store}>
+          <AppText strong heading={2} color={offer.inStock ? colors.text : colors.secondary}>
+            {store}
+          </AppText>
+          <AppText
+            variant="caption"
+            strong={quick}
+            color={quick ? colors.accentPressed : colors.secondary}
+          >
+            {offer.inStock ? etaText(offer) : 'Out of stock'}
+          </AppText>
+        </View>
+        {!cramped && <OfferPrice offer={offer} />}
+      </View>
+      {cramped && <OfferPrice offer={offer} inline />}
+      <View style={!cramped && styles.bottom}>
+        <OfferFacts offer={offer} onPress={onInspect} style={!cramped && styles.facts} />
+        <Button
+          title="Go to store"
+          label={`Go to store: ${store}`}
+          variant={offer.inStock ? 'secondary' : 'neutral'}
+          compact
+          onPress={() => onGo(offer)}
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { gap: space.xs, padding: space.md },
+  soldOut: { backgroundColor: colors.page },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginBottom: space.xxs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  store: { flex: 1 },
+  bottom: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  facts: { flex: 1 },
+});
+
+export default OfferRow;

@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+import { formatRupees } from '../../../../rules/money.js';
+import { storeName } from '../../../../rules/stores.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Touchable from '../../components/Touchable';
+import { colors, radius, shadows, space } from '../../styles';
+import { etaText } from '../../utils/offerText';
+import { joinFacts } from '../../utils/text';
+
+// The bar covers the list, so its text grows less than the rest; the row holds the same facts.
+const MAX_TEXT_SCALE = 1.3;
+
+const SummaryBar = ({ offer, title, onGo, onInspect }) => {
+  const store = storeName(offer.storeId);
+  const price = formatRupees(offer.price);
+
+  return (
+    <View testID="summary-bar" style={styles.bar}>
+      <Touchable
+        label={`Best offer. ${title}: ${price} at ${store}, ${etaText(offer)}. Show details`}
+        onPress={() => onInspect(offer)}
+        style={styles.words}
+      >
+        <AppText
+          variant="small"
+          color={colors.secondaryOnDark}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {joinFacts(title, etaText(offer))}
+        </AppText>
+        <AppText variant="price" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          {price}
+          <AppText variant="caption" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {` at ${store}`}
+          </AppText>
+        </AppText>
+      </Touchable>
+      <Button
+        title="Go to store"
+        label={`Go to store with the best offer: ${store}`}
+        variant="light"
+        compact
+        onPress={() => onGo(offer)}
+        style={styles.button}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    paddingLeft: space.lg,
+    borderRadius: radius.bar,
+    backgroundColor: colors.bar,
+    ...shadows.floating,
+  },
+  words: { flex: 1, justifyContent: 'center' },
+  button: { maxWidth: '42%' },
+});
+
+export default SummaryBar;

@@ -1,0 +1,2 @@
+/** A phone reads barcodes itself. Only the web has a reader to load. */
+export const loadBarcodeReader = async () => {};
