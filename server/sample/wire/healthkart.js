@@ -26,7 +26,7 @@ const CATEGORY_NAMES = {
 };
 
 function size(item) {
-  if (isPowder(item)) return inPounds(item).replace(/(\d\d|[1-9]\.\d)\.?\d* lb/, '$1 lb');
+  if (isPowder(item)) return inPounds(item);
   return item.unit === 'tablets' ? `${item.amount} tablet(s)` : item.packSize;
 }
 

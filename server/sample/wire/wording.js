@@ -38,7 +38,11 @@ export const countedAs = (item) => COUNTED[item.unit];
 export const isPowder = (item) =>
   item.unit in GRAMS && ['protein', 'fitness'].includes(item.categoryId);
 
-export const inPounds = (item) => `${+((item.amount * GRAMS[item.unit]) / GRAMS.lb).toFixed(2)} lb`;
+/** As printed on tubs: 2 kg is "4.4 lb" and 250 g is "0.55 lb". */
+export function inPounds({ amount, unit }) {
+  const pounds = (amount * GRAMS[unit]) / GRAMS.lb;
+  return `${+pounds.toFixed(pounds < 2 ? 2 : 1)} lb`;
+}
 
 /** The pack in metric units, with the store's own spellings: 2 lb is "907 g" or "907 gm". */
 export function metricPack(item, spellings = {}) {

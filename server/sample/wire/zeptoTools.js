@@ -6,7 +6,7 @@ const PAGE_SIZE = 10;
 const ORDERING_TOOLS = ['update_cart', 'create_order'];
 
 const storeIdAt = (spot) => uuid('zepto store', spot.key);
-const variantId = (id) => uuid('zepto variant', id);
+export const variantId = (id) => uuid('zepto variant', id);
 
 const say = (text, structuredContent) => ({ content: [{ type: 'text', text }], structuredContent });
 const fail = (text) => ({ ...say(text), isError: true });
