@@ -3,14 +3,14 @@
  * transactions; nobody reads them until one last update gives the change a revision. Every process
  * replays the published changes in revision order, and so holds the same catalogue.
  *
- * A draft is `{ products, product_merges, barcodes, decisions }`: arrays of rows, each optional.
+ * A draft is an object with an array of rows for any of the log's tables.
  */
 import { MINUTE_MS } from '../../rules/time.js';
 import { OperatorError } from '../errors.js';
 import { chunks, deleteInBatches, insertRows, writeAndGiveWay } from './batches.js';
 
 /** In the order in which they are replayed. */
-const LOG_TABLES = ['products', 'product_merges', 'barcodes', 'decisions'];
+const LOG_TABLES = ['products', 'product_merges', 'product_words', 'barcodes', 'decisions'];
 const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
 export const draftSize = (draft) =>
@@ -25,12 +25,12 @@ function* draftBatches(draft, changeId) {
   }
 }
 
-async function insertChange(db, draft, barcodesOnly) {
+async function insertChange(db, draft, minor) {
   const [{ id }] = await db('catalogue_changes')
     .insert({
       state: 'open',
       size: draftSize(draft),
-      barcodes_only: Number(barcodesOnly),
+      minor: Number(minor),
       touched_at: Date.now(),
     })
     .returning('id');
@@ -53,9 +53,9 @@ async function publish(trx, id) {
 }
 
 /** Publishes a small draft, and whatever `alongside(trx)` writes, in one transaction. */
-export function commitChange(db, draft, { alongside, barcodesOnly = false } = {}) {
+export function commitChange(db, draft, { alongside, minor = false } = {}) {
   return db.transaction(async (trx) => {
-    const id = await insertChange(trx, draft, barcodesOnly);
+    const id = await insertChange(trx, draft, minor);
     for (const [table, rows] of draftBatches(draft, id)) await insertRows(trx, table, rows);
     const revision = await publish(trx, id);
     await alongside?.(trx);

@@ -5,18 +5,18 @@
  *               with; `storeId` is null for a starter product
  *   apart       true if its listing also matched other products, so that no other listing joins it
  *   words       the search words of its name and pack, with a space before and after each
- *   otherWords  the same for its ingredients and the rest of its source's title
+ *   otherWords  the same for its ingredients and the rest of its listings' titles
  */
 import { createHash } from 'node:crypto';
 import { crc32 } from 'node:zlib';
-import { blockingKeys, describeListing, readListing, searchWords } from '../matching/index.js';
+import { blockingKeys, describeListing, readListing } from '../matching/index.js';
 import { ingredientsOfLine } from './ingredients.js';
 import { MATCHER_VERSION } from './matcherVersion.js';
+import { furtherWords, nameWords, withWords } from './search/words.js';
 import { STARTER_PRODUCTS } from './starter/index.js';
 import { plainText, wordingOf } from './text.js';
 
 const SLUG_LENGTH = 52;
-const MAX_OTHER_WORDS = 24;
 const MAX_SERVINGS = 100_000;
 
 // Keys only nominate candidates, so a collision costs one comparison. Small integers save memory.
@@ -28,19 +28,13 @@ export const ownKey = (storeId, text) => toKey(wordingOf(storeId, text));
 /** Finds the products that a listing may be. */
 export const matchKeys = (parts) => blockingKeys(parts).map(toKey);
 
-const spaced = (words) => ` ${[...words].join(' ')} `;
-
 function derive({ product, source, apart }, parts, ingredients = ingredientsOfLine(product)) {
-  const words = new Set(searchWords(`${product.name} ${product.packSize}`));
-  const otherWords = new Set(searchWords([...ingredients, product.brand, source.title].join(', ')));
+  const { name, packSize, brand } = product;
+  const words = nameWords(`${name} ${packSize}`);
+  const others = furtherWords(words, [...ingredients, name, brand, source.title]);
   return {
-    // A number elsewhere in a title ("24 g protein") must not answer a search for a strength.
-    words: spaced(words),
-    otherWords: spaced(
-      [...otherWords]
-        .filter((word) => !words.has(word) && !/^[\d.]+$/.test(word))
-        .slice(0, MAX_OTHER_WORDS),
-    ),
+    words,
+    otherWords: withWords(' ', others),
     keys: [ownKey(source.storeId, source), ...(apart ? [] : matchKeys(parts))],
   };
 }

@@ -1,5 +1,6 @@
 import { readListing } from '../matching/index.js';
 import { entryFromListing, entryToRow, matchKeys } from './entries.js';
+import { furtherWords, withWords } from './search/words.js';
 import { createShelf } from './shelf.js';
 import { compareWithEntry, entriesCompare } from './verdicts.js';
 
@@ -19,6 +20,7 @@ export function createGrouping({ shelf, decisions }) {
   const products = [];
   const merges = new Map();
   const barcodes = new Map();
+  const otherWords = new Map();
 
   /** Follows this draft's merges as well as the catalogue's. */
   function resolve(entry) {
@@ -83,6 +85,13 @@ export function createGrouping({ shelf, decisions }) {
     return record.entry;
   }
 
+  /** Lets shoppers find a product by the title that any of its stores gives it. */
+  function learnWords(entry, { title }) {
+    const known = otherWords.get(entry) ?? entry.otherWords;
+    const grown = withWords(known, furtherWords(entry.words, [title]));
+    if (grown !== known) otherWords.set(entry, grown);
+  }
+
   function findEntry(storeId, listing) {
     const { linked, unlinked } = decisions.about(storeId, listing);
     if (linked) return { entry: linked, doubts: [], linked: true };
@@ -123,6 +132,7 @@ export function createGrouping({ shelf, decisions }) {
      */
     place(storeId, listing) {
       const placement = findEntry(storeId, listing);
+      if (placement.joined) learnWords(placement.entry, listing);
       for (const code of placement.entry ? listing.barcodes : []) {
         if (!ownerOf(code)) barcodes.set(code, { entry: placement.entry, storeId, id: listing.id });
       }
@@ -134,6 +144,10 @@ export function createGrouping({ shelf, decisions }) {
       product_merges: [...merges].map(([entry, into]) => ({
         product_id: entry.product.id,
         into_id: into?.product.id,
+      })),
+      product_words: [...otherWords].map(([entry, words]) => ({
+        product_id: entry.product.id,
+        words: words.slice(entry.otherWords.length, -1),
       })),
       barcodes: [...barcodes].map(([code, { entry, storeId, id }]) =>
         barcodeRow(code, { productId: entry.product.id, storeId, listingId: id }),

@@ -22,11 +22,14 @@ export async function openCatalogue({ db }) {
   const categories = createCategoryLists();
   const mirror = await openMirror({
     db,
-    onAdded(entries) {
-      index.add(entries);
-      categories.add(entries);
+    watcher: {
+      added(entries) {
+        index.add(entries);
+        categories.add(entries);
+      },
+      merged: categories.changed,
+      reworded: index.reword,
     },
-    onMerged: categories.changed,
   });
   const { shelf } = mirror;
   const inCategory = (categoryId) => categories.products(categoryId, shelf.isMerged);

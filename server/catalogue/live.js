@@ -69,7 +69,7 @@ export function createLiveMatching(mirror) {
     );
     if (barcodes.length === 0) return;
     for (const row of barcodes) shelf.recordBarcode(row);
-    await commitChange(db, { barcodes }, { barcodesOnly: true });
+    await commitChange(db, { barcodes }, { minor: true });
   }
 
   function verdictOn(entry, storeId, listing) {
@@ -96,7 +96,9 @@ export function createLiveMatching(mirror) {
     }
     const draft = grouping.draft();
     if (draftSize(draft) > 0) {
-      await commitChange(db, draft, { barcodesOnly: draftSize(draft) === draft.barcodes.length });
+      await commitChange(db, draft, {
+        minor: draft.products.length + draft.product_merges.length === 0,
+      });
       await (draft.product_merges.length > 0 ? settleFeedRows(mirror) : mirror.sync());
     }
     return placed.map(({ listing, id }) => ({ listing, product: shelf.find(id).product }));

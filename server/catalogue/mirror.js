@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import { readChanges } from './changes.js';
 import { createDecisions } from './decisions.js';
 import { entryFromRow, starterEntries } from './entries.js';
+import { withWords } from './search/words.js';
 import { createShelf } from './shelf.js';
 
 const OPENING_SLICE_ROWS = 2000;
@@ -10,9 +11,10 @@ const SYNC_SLICE_ROWS = 300;
 
 /**
  * This process's copy of the catalogue: the starter products, then the log of changes.
- * `onAdded(entries, shelf)` and `onMerged(entry)` keep the caller's own indexes up to date.
+ * `watcher` keeps the caller's own indexes up to date: it hears of entries `added`, of an entry
+ * `merged` or unmerged, and of entries `reworded`, as a map to their earlier `otherWords`.
  */
-export async function openMirror({ db, partsKept, onAdded = () => {}, onMerged = () => {} }) {
+export async function openMirror({ db, partsKept, watcher }) {
   const shelf = createShelf({ partsKept });
   const decisions = createDecisions(shelf);
   const turns = new PQueue({ concurrency: 1 });
@@ -22,15 +24,27 @@ export async function openMirror({ db, partsKept, onAdded = () => {}, onMerged =
 
   function addAll(records) {
     const added = records.filter((record) => shelf.add(record)).map(({ entry }) => entry);
-    if (added.length > 0) onAdded(added);
+    watcher?.added(added);
+  }
+
+  function addWords(rows) {
+    const before = new Map();
+    for (const row of rows) {
+      const entry = shelf.find(row.product_id);
+      if (!entry) continue;
+      if (!before.has(entry)) before.set(entry, entry.otherWords);
+      entry.otherWords = withWords(entry.otherWords, row.words.split(' '));
+    }
+    watcher?.reworded(before);
   }
 
   function apply(draft) {
     addAll(draft.products.map(entryFromRow));
     for (const row of draft.product_merges) {
       const entry = shelf.merge(row.product_id, row.into_id);
-      if (entry) onMerged(entry);
+      if (entry) watcher?.merged(entry);
     }
+    addWords(draft.product_words);
     for (const row of draft.barcodes) shelf.recordBarcode(row);
     for (const row of draft.decisions) decisions.record(row);
   }
@@ -42,7 +56,7 @@ export async function openMirror({ db, partsKept, onAdded = () => {}, onMerged =
       apply(draft);
       for (const change of finished) {
         lastRead = change.revision;
-        if (!change.barcodes_only) revision = change.revision;
+        if (!change.minor) revision = change.revision;
       }
       await letOthersRun();
     }

@@ -10,6 +10,9 @@ const FEW_RESULTS = 3;
 // Marks an extra token for the first word of a name. No search word contains it.
 const LEAD = '^';
 
+const document = ({ words, otherWords }) =>
+  LEAD + words.slice(1, words.indexOf(' ', 1)) + words + otherWords;
+
 const quoted = (word) => `"${word.replaceAll('"', '""')}"`;
 
 /** An FTS5 expression. Words are always quoted, so a shopper's text is never syntax. */
@@ -30,13 +33,25 @@ export function createSearchIndex() {
     words, content='', detail=none, columnsize=0, prefix='2 3',
     tokenize="ascii tokenchars '.${LEAD}'")`);
   const insert = db.prepare('insert into products (rowid, words) values (?, ?)');
+  const remove = db.prepare(
+    `insert into products (products, rowid, words) values ('delete', ?, ?)`,
+  );
   const select = db.prepare('select rowid from products where products match ? limit ?').pluck();
   const spelling = createSpelling();
 
   const add = db.transaction((entries) => {
-    for (const { rank: rowid, words, otherWords } of entries) {
-      insert.run(rowid, LEAD + words.slice(1, words.indexOf(' ', 1)) + words + otherWords);
-      for (const word of (words + otherWords).split(' ')) if (word) spelling.add(word);
+    for (const entry of entries) {
+      insert.run(entry.rank, document(entry));
+      spelling.learn(entry.words + entry.otherWords);
+    }
+  });
+
+  const reword = db.transaction((earlierWords) => {
+    // FTS5 writes a segment whenever rowids go backwards.
+    for (const [entry, otherWords] of [...earlierWords].sort(([a], [b]) => a.rank - b.rank)) {
+      remove.run(entry.rank, document({ words: entry.words, otherWords }));
+      insert.run(entry.rank, document(entry));
+      spelling.learn(entry.otherWords.slice(otherWords.length));
     }
   });
 
@@ -63,9 +78,13 @@ export function createSearchIndex() {
 
   return {
     add,
+    reword,
     search(shelf, text, { offset = 0, limit = 20 } = {}) {
       const end = offset + limit;
+      const tried = new Set();
       for (const { terms, guessed } of readingsOf(text, spelling)) {
+        if (tried.has(expression(terms))) continue;
+        tried.add(expression(terms));
         const found = matches(terms, end + 1, shelf);
         if (found.length === 0) continue;
         return {

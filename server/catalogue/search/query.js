@@ -5,9 +5,11 @@
  */
 import { QUERY_MAX_LENGTH } from '../../../rules/search.js';
 import { searchWords } from '../../matching/index.js';
+import { wordsOf } from './words.js';
 
 const MAX_TERMS = 12;
 const CORRECTED_FROM_LENGTH = 3;
+const DROPPED_FROM_TERMS = 3;
 const FILLERS = new Set(searchWords('and for in of the with buy price online strip bottle pack'));
 
 // A word with a digit is a strength, a size or a name such as B12, and is matched only as typed.
@@ -32,39 +34,46 @@ function* respaced(words, spelling) {
   }
 }
 
-/** Readings of what a shopper typed, from the most literal to the most forgiving. */
+function* correctedReadings(terms, spelling) {
+  const isUnknown = (word) => !spelling.has(word);
+  const corrected = (isSuspect, correct) =>
+    terms.map((term) =>
+      isCorrectable(term.word) && isSuspect(term.word)
+        ? { ...term, corrections: correct(term.word) }
+        : term,
+    );
+
+  yield corrected(isUnknown, spelling.near);
+  const words = terms.map(({ word }) => word);
+  for (const others of respaced(words, spelling)) yield others.map(asTyped);
+  // A slip can make another real word. One at a time, so that the others hold it in place.
+  for (const word of words.filter(spelling.has)) {
+    yield corrected((other) => other === word || isUnknown(other), spelling.near);
+  }
+  const loose = corrected(isUnknown, (word) => [...spelling.near(word), ...spelling.far(word)]);
+  yield loose;
+
+  // Last, without one word. Never the first, a number, or a short one like the "XT" of a medicine.
+  for (let at = terms.length - 1; at > 0 && terms.length >= DROPPED_FROM_TERMS; at--) {
+    if (isLetters(words[at]) && words[at].length > 3) yield loose.toSpliced(at, 1);
+  }
+}
+
+/**
+ * Readings of what a shopper typed, as `{ terms, guessed }`, from the most literal to the most
+ * forgiving. The first that finds anything is the answer.
+ */
 export function* readingsOf(text, spelling) {
-  const typed = [...new Set(searchWords(text.slice(0, QUERY_MAX_LENGTH)))].slice(0, MAX_TERMS);
+  const typed = [...new Set(wordsOf(text.slice(0, QUERY_MAX_LENGTH)))].slice(0, MAX_TERMS);
   if (typed.length === 0) return;
   yield { terms: typed.map(asTyped) };
 
   const meant = typed.filter((word) => !FILLERS.has(word));
-  const words = meant.length > 0 ? meant : typed;
-  const terms = words.map(asTyped);
-  if (words.length < typed.length) yield { terms };
+  const terms = (meant.length > 0 ? meant : typed).map(asTyped);
+  yield { terms };
   const last = terms.at(-1);
-  if (terms.length > 1 && !last.prefix && isLetters(last.word)) {
+  if (terms.length > 1 && isLetters(last.word)) {
     yield { terms: terms.with(-1, { ...last, prefix: true }), guessed: true };
   }
-
-  const correcting = (isSuspect, correct) => ({
-    guessed: true,
-    terms: terms.map((term) =>
-      isCorrectable(term.word) && isSuspect(term.word)
-        ? { ...term, corrections: correct(term.word) }
-        : term,
-    ),
-  });
-  const isUnknown = (word) => !spelling.has(word);
-  const readings = function* () {
-    yield correcting(isUnknown, spelling.near);
-    for (const others of respaced(words, spelling)) yield { terms: others.map(asTyped) };
-    // A slip can make another real word, but a lone real word has been answered already.
-    if (terms.length > 1) yield correcting(() => true, spelling.near);
-    yield correcting(isUnknown, (word) => [...spelling.near(word), ...spelling.far(word)]);
-  };
-  for (const reading of readings()) {
-    const isNew = !reading.guessed || reading.terms.some((term) => term.corrections.length > 0);
-    if (isNew) yield reading;
-  }
+  for (const guess of correctedReadings(terms, spelling)) yield { terms: guess, guessed: true };
 }

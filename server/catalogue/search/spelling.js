@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
-const MAX_CORRECTIONS = 8;
+const MAX_CORRECTIONS = 16;
 const TWO_SLIPS_FROM_LENGTH = 7;
 const PREFIX_SLIP_FROM_LENGTH = 5;
 
@@ -27,17 +27,21 @@ export function createSpelling() {
     [...new Set(words)].sort((a, b) => uses.get(b) - uses.get(a)).slice(0, MAX_CORRECTIONS);
   const startingLike = (word) => byStart.get(word.slice(0, 2)) ?? [];
 
+  function add(word) {
+    const count = uses.get(word) ?? 0;
+    uses.set(word, count + 1);
+    if (count > 0 || /\d/.test(word)) return;
+    const start = word.slice(0, 2);
+    if (!byStart.has(start)) byStart.set(start, []);
+    byStart.get(start).push(word);
+  }
+
   return {
     has: (word) => uses.has(word),
     begins: (prefix) => startingLike(prefix).some((word) => word.startsWith(prefix)),
 
-    add(word) {
-      const count = uses.get(word) ?? 0;
-      uses.set(word, count + 1);
-      if (count > 0 || /\d/.test(word)) return;
-      const start = word.slice(0, 2);
-      if (!byStart.has(start)) byStart.set(start, []);
-      byStart.get(start).push(word);
+    learn(text) {
+      for (const word of text.split(' ')) if (word) add(word);
     },
 
     /** Known words one slip away. */

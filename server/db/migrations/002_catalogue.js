@@ -1,4 +1,4 @@
-const LOG_TABLES = ['products', 'product_merges', 'barcodes', 'decisions'];
+const LOG_TABLES = ['products', 'product_merges', 'product_words', 'barcodes', 'decisions'];
 
 /** A table whose rows belong to a change, and count only once that change is published. */
 const createLogTable = (db, name, addColumns) =>
@@ -27,7 +27,8 @@ export async function up(db) {
     table.text('state').notNullable().index();
     table.integer('revision').unique();
     table.integer('size').notNullable();
-    table.integer('barcodes_only').notNullable();
+    // It adds only barcodes or search words, so prices that a server has cached still hold.
+    table.integer('minor').notNullable();
     table.bigint('touched_at').notNullable();
   });
 
@@ -57,6 +58,12 @@ export async function up(db) {
   await createLogTable(db, 'product_merges', (table) => {
     table.text('product_id').notNullable();
     table.text('into_id');
+  });
+
+  // More search words for a product, from the titles of the listings that joined it.
+  await createLogTable(db, 'product_words', (table) => {
+    table.text('product_id').notNullable();
+    table.text('words').notNullable();
   });
 
   // A code's product, or only its name. A later row overrules an earlier one.
