@@ -17,6 +17,7 @@ const AMAZON_NOTICES = [
  * - `options`: settings that it can do without. Either kind may have a `pattern` and an `example`.
  * - `tag`: the link parameter that carries one of the credentials as the affiliate tag.
  * - `keepMs`, `notices`, `disclosure`: what its terms require of API content and of tagged links.
+ * - `advice`: what to tell the operator about a kind of failure, where advice.js would mislead.
  */
 const entry = (id, scope, sites, more) => ({
   id,
@@ -44,6 +45,7 @@ export const REGISTRY = [
     keepMs: 3_600_000,
     notices: AMAZON_NOTICES,
     disclosure: AMAZON_DISCLOSURE,
+    advice: { blocked: 'API access needs 10 qualifying sales in 30 days. See Associates Central.' },
   }),
   entry('flipkart', 'country', ['flipkart.com', 'dl.flipkart.com'], {
     budget: { perSecond: 20, burst: 20, queue: 60 },
@@ -52,6 +54,7 @@ export const REGISTRY = [
       token: { name: 'FLIPKART_AFFILIATE_TOKEN' },
     },
     tag: { parameter: 'affid', credential: 'affiliateId' },
+    advice: { blocked: 'Check FLIPKART_AFFILIATE_TOKEN. Making a new token disables the old one.' },
   }),
   entry('tata1mg', 'city', ['1mg.com']),
   entry('pharmeasy', 'pin', ['pharmeasy.in']),
@@ -66,7 +69,10 @@ export const REGISTRY = [
     },
   }),
   entry('blinkit', 'pin', ['blinkit.com']),
-  entry('zepto', 'pin', ['zepto.com', 'zeptonow.com'], { confirmsCoverage: false }),
+  entry('zepto', 'pin', ['zepto.com', 'zeptonow.com'], {
+    confirmsCoverage: false,
+    advice: { credentials: 'Sign in with "login zepto", using the same database as the server.' },
+  }),
   entry('bigbasket', 'pin', ['bigbasket.com']),
   entry('healthkart', 'country', ['healthkart.com']),
 ];

@@ -59,11 +59,7 @@ export function withQuery(address, parameters) {
   return `${address}?${String(new URLSearchParams(parameters)).replaceAll('+', '%20')}`;
 }
 
-/**
- * Throws if a reply names a PIN whose first `digits` are not those of `place`. Three digits are a
- * sorting district, which is as close as a store's own name for a point on the map can be held to.
- */
-export function expectPin(named, place, digits = 6) {
-  if (named == null || named === '') return;
-  if (String(named).slice(0, digits) !== place.pin.slice(0, digits)) throw wrongLocation();
+/** Throws if a reply names a PIN, and it is not the one asked about. */
+export function expectPin(named, place) {
+  if (named != null && named !== '' && String(named) !== place.pin) throw wrongLocation();
 }

@@ -2,10 +2,10 @@ import { CookieJar } from 'tough-cookie';
 import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
 import { readDelivery } from '../delivery.js';
 import { cleanText } from '../listing.js';
+import { expectNear } from '../nearby.js';
 import {
   badReply,
   expectIn,
-  expectPin,
   flag,
   fromRupees,
   isOneOf,
@@ -23,6 +23,7 @@ const QUICK_COOKIES = { xentrycontext: 'bbnow', xentrycontextid: '10' };
 // A location holds the delivery time of each service area, which drifts through the day.
 const LOCATION_MS = 10 * MINUTE_MS;
 const GUEST_MS = DAY_MS;
+const SAME_TOWN_KM = 50;
 
 export const hosts = ['www.bigbasket.com'];
 
@@ -82,7 +83,7 @@ export function connect({ http, state }) {
 
     expectIn('word on delivery to the PIN', services && typeof services === 'object');
     if (services.bbnow?.serviceable !== 'bb2.0') return false;
-    expectPin(point?.pincode, place, 3);
+    expectNear(point?.pincode, place, SAME_TOWN_KM);
     return true;
   }
 

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../../rules/time.js';
+import { expectNear } from '../nearby.js';
 import {
   expectIn,
-  expectPin,
   flag,
   fromRupees,
   isOneOf,
@@ -16,6 +16,7 @@ const SITE = 'https://blinkit.com';
 const PRODUCT_CARD = 'product_card_snippet_type_2';
 // The dark store for a point, and its delivery times, change within minutes.
 const LOCATION_MS = 5 * MINUTE_MS;
+const SAME_TOWN_KM = 50;
 
 export const hosts = ['blinkit.com'];
 
@@ -69,7 +70,7 @@ export function connect({ http }) {
 
     const served = flag(info.is_serviceable);
     if (served === false || eta.status_code === 'Non Serviceable') return { served: false };
-    expectPin(info.location_info?.postal_code, place, 3);
+    expectNear(info.location_info?.postal_code, place, SAME_TOWN_KM);
 
     const timesByStore = new Map(Object.entries(eta.update_eta_action.update_eta.eta_map_v2));
     expectIn('dark store', served && timesByStore.size > 0);

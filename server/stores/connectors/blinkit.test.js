@@ -77,6 +77,13 @@ test('when the dark store changes, the location is set up again', async (t) => {
   assert.equal(sent('eta').length, 2);
 });
 
+test('a point may be named by a neighbouring PIN, but not by a distant one', async (t) => {
+  const { store, replies } = await standIn(t, 'blinkit');
+  replies.info.location_info.postal_code = '201301';
+  assert.equal((await store.locate({ ...BENGALURU, pin: '110096' })).served, true);
+  await failsAs('wrong_location', store.locate({ ...BENGALURU, pin: '226001' }));
+});
+
 test('no cards without a count of zero is a failure', async (t) => {
   const { replies, search } = await standIn(t, 'blinkit');
   replies.search.response.snippets[0].widget_type = 'product_card_snippet_type_3';

@@ -2,6 +2,7 @@ import { LRUCache } from 'lru-cache';
 import { HOUR_MS, MINUTE_MS } from '../../../rules/time.js';
 import { readDelivery } from '../delivery.js';
 import { cleanText } from '../listing.js';
+import { expectNear } from '../nearby.js';
 import {
   expectIn,
   expectPin,
@@ -20,6 +21,8 @@ const API = `${SITE}/pwa-dweb-api/api/v4`;
 const PRODUCT_TYPES = ['drug', 'otc', 'allopathy'];
 // Where the site puts a visitor whose city it did not take.
 const FALLBACK = { city: /^guru?g(aon|ram)$/i, pin: '122019' };
+// A small town can be filed under the nearest city.
+const CITY_REACH_KM = 150;
 
 export const hosts = ['www.1mg.com'];
 
@@ -58,7 +61,7 @@ function readRow(row) {
 function expectCity(rows, { city, place }) {
   for (const row of rows) {
     const pin = row?.mix_panel_data?.pincode;
-    expectPin(pin, place, 1);
+    expectNear(pin, place, CITY_REACH_KM);
     const isFallback = String(pin) === FALLBACK.pin && !FALLBACK.city.test(city);
     if (isFallback && !place.pin.startsWith('122')) throw wrongLocation();
   }

@@ -40,9 +40,10 @@ export function connect({ http, state, standIn }) {
       run: (call) => session.callTool('get_location_serviceability', { latitude, longitude }, call),
     });
 
-    const { storeId: named, primaryStoreId } = result.structuredContent ?? {};
+    const { serviceable, storeId: named, primaryStoreId } = result.structuredContent ?? {};
+    if (serviceable === false) return { served: false };
     const storeId = pathPart(primaryStoreId ?? named) ?? PRIMARY_STORE.exec(proseOf(result))?.[1];
-    // The wording for an unserved point is not known, so no store means "unknown", not "unserved".
+    // The wording for an unserved point is not known, so prose with no store is not taken for it.
     expectIn('store for this PIN', storeId);
     return { served: true, storeId };
   }

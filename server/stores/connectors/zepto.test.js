@@ -109,10 +109,12 @@ test('throttling in words pauses the store, but our own words echoed do not', as
   assert.equal(sent('search').length, 2);
 });
 
-test('no store id is "unknown", never "not served"', async (t) => {
+test('no store id is "unknown", unless Zepto plainly says that it does not serve', async (t) => {
   const { store, replies } = await standIn(t, 'zepto');
   replies.locate = prose(`Something else, with a request id: ${ZEPTO_STORE}`);
   await failsAs('bad_reply', store.locate(BENGALURU));
+  replies.locate.structuredContent = { serviceable: false };
+  assert.equal((await store.locate(BENGALURU)).served, false);
 });
 
 test('a tool that is not a read tool is refused before anything is sent', async () => {

@@ -7,7 +7,7 @@ const KEY = 'zepto:sign-in';
 const RENEW_EARLY_MS = MINUTE_MS;
 const FINAL_REFUSALS = ['invalid_grant', 'invalid_client', 'unauthorized_client'];
 
-const signedOut = (why) => new StoreError('credentials', `Zepto ${why}: run "login zepto".`);
+const signedOut = (why) => new StoreError('credentials', `Zepto ${why}. Run "login zepto".`);
 
 /** A sign-in holds the OAuth `server`, its `metadata`, our `client` registration and `tokens`. */
 function write(state, signIn) {
