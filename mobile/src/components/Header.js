@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingHorizontal: space.side,
   },
-  lineWithBack: { paddingHorizontal: space.sm },
+  lineWithBack: { paddingLeft: space.sm, paddingRight: space.md },
   title: { flex: 1, marginRight: space.sm },
   below: { ...widths.page, paddingHorizontal: space.side, paddingBottom: space.sm },
 });

@@ -9,7 +9,7 @@ import Spinner from './Spinner';
 import Unreachable from './Unreachable';
 
 /** Draws `list`, from `useProductPages`, in each of its states. `empty` is for no products. */
-const PagedProducts = ({ list, empty, onOpen }) => {
+const PagedProducts = ({ list, empty, onOpen, ...listProps }) => {
   const now = useNow();
   const online = useOnline();
   const pull = usePullToRefresh(list.refresh, list.loading);
@@ -56,6 +56,7 @@ const PagedProducts = ({ list, empty, onOpen }) => {
         ListEmptyComponent={renderEmpty()}
         ListFooterComponent={renderFooter()}
         {...pull}
+        {...listProps}
       />
     </>
   );

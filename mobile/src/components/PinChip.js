@@ -7,12 +7,14 @@ const PinChip = ({ withCity }) => {
   const navigation = useNavigation();
   const { pin, place } = useProfileStore();
 
+  const title = joinFacts(pin, withCity && place?.city);
+
   return (
     <Chip
       icon="location"
       trailingIcon="chevron-down"
-      title={joinFacts(pin, withCity && place?.city)}
-      label={`Change PIN, now ${pin}`}
+      title={title}
+      label={`Change PIN, now ${title}`}
       onPress={() => navigation.navigate('PinEntry')}
     />
   );

@@ -16,7 +16,7 @@ import ProductImage from './ProductImage';
 const ProductRow = ({ product, now, onOpen, style }) => {
   const openProduct = useOpenProduct();
   const price = now && listPriceText(product, now);
-  const facts = joinFacts(product.brand, product.packSize);
+  const facts = joinFacts(product.packSize, product.brand);
 
   const handlePress = () => {
     openProduct(product);

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { enableScreens } from 'react-native-screens';
 import { APP_NAME } from '../config/wording';
 import CategoryScreen from '../screens/home/CategoryScreen';
 import PinEntryScreen from '../screens/onboarding/PinEntryScreen';
@@ -10,6 +11,9 @@ import { useIsSetUp } from '../state/profileStore';
 import { colors } from '../styles';
 import { linking } from './linking';
 import TabNavigator from './TabNavigator';
+
+// Already on for phones. On the web it takes hidden tabs out of the keyboard's reach.
+enableScreens();
 
 const Stack = createStackNavigator();
 

@@ -29,7 +29,12 @@ const TabNavigator = () => {
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.secondary,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { ...typography.small, fontWeight: '500', marginHorizontal: -4 },
+        tabBarLabelStyle: {
+          ...typography.small,
+          fontFamily: 'System',
+          fontWeight: '500',
+          marginHorizontal: -4,
+        },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopColor: colors.hairline },
       }}

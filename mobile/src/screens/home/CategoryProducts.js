@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedProducts from '../../components/PagedProducts';
 import { useProductPages } from '../../hooks/useProductPages';
 import { fetchCategoryPage } from '../../services/catalogue';
-import { space } from '../../styles';
+import { colors, space } from '../../styles';
 import { isSortedByPrice } from '../../utils/listPrice';
 
-const CategoryProducts = ({ categoryId, sort, pin }) => {
+const CategoryProducts = ({ categoryId, sort, pin, onSortAgain }) => {
   const navigation = useNavigation();
   const list = useProductPages(
     useCallback(
@@ -18,6 +18,20 @@ const CategoryProducts = ({ categoryId, sort, pin }) => {
     ),
     pin,
   );
+
+  // Prices that arrive late leave the list out of order. It sorts itself again once, if the shopper
+  // has not yet touched it; after that, rows keep their places until the shopper asks.
+  const outOfOrder = sort === 'price' && !isSortedByPrice(list.items);
+  const allPriced = !list.items.some((item) => item.pricePending);
+  const mayMove = useRef(true);
+  const keepStill = () => {
+    mayMove.current = false;
+  };
+  useEffect(() => {
+    if (!outOfOrder || !allPriced || !mayMove.current) return;
+    keepStill();
+    list.refresh();
+  });
 
   const empty = (
     <EmptyState
@@ -32,16 +46,21 @@ const CategoryProducts = ({ categoryId, sort, pin }) => {
 
   return (
     <>
-      <PagedProducts list={list} empty={empty} />
-      {/* Rows keep their places while prices arrive, until the shopper asks. */}
-      {sort === 'price' && !isSortedByPrice(list.items) && (
+      <PagedProducts
+        list={list}
+        empty={empty}
+        onTouchStart={keepStill}
+        onPointerDown={keepStill}
+        onScroll={keepStill}
+      />
+      {outOfOrder && !list.loading && (
         <View style={styles.foot}>
           <Button
-            title="Sort again with the new prices"
+            title="Sort with the new prices"
             icon="swap-vertical"
             variant="secondary"
             compact
-            onPress={list.refresh}
+            onPress={onSortAgain}
           />
         </View>
       )}
@@ -50,7 +69,13 @@ const CategoryProducts = ({ categoryId, sort, pin }) => {
 };
 
 const styles = StyleSheet.create({
-  foot: { alignItems: 'center', padding: space.sm },
+  foot: {
+    alignItems: 'center',
+    padding: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
 });
 
 export default CategoryProducts;

@@ -12,6 +12,7 @@ const SORTS = { price: 'Lowest price', name: 'Name' };
 const CategoryScreen = ({ navigation, route }) => {
   const pin = usePin();
   const [sort, setSort] = useState('price');
+  const [sorting, setSorting] = useState(0);
   const { categoryId } = route.params;
   const name = categoryName(categoryId);
 
@@ -34,7 +35,11 @@ const CategoryScreen = ({ navigation, route }) => {
       belowHeader={<ChoiceChips label="Sort by" choices={SORTS} value={sort} onChange={setSort} />}
       scroll={false}
     >
-      <CategoryProducts key={`${categoryId} ${sort} ${pin}`} {...{ categoryId, sort, pin }} />
+      <CategoryProducts
+        key={`${categoryId} ${sort} ${pin} ${sorting}`}
+        {...{ categoryId, sort, pin }}
+        onSortAgain={() => setSorting(sorting + 1)}
+      />
     </Screen>
   );
 };

@@ -34,7 +34,7 @@ const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
   const fee = feeText(offer) ?? 'Fees may apply';
   return (
     <Touchable
-      label={`${title}: ${price} at ${store}. ${line}. ${fee}. Show details`}
+      label={`${title}: ${price}, ${store}. ${line}. ${fee}. Show details`}
       onPress={() => onPress(offer)}
       style={cell}
       pressedStyle={styles.pressed}
@@ -49,7 +49,7 @@ const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
       <AppText variant="caption" color={tones[tone].text}>
         {line}
       </AppText>
-      <AppText variant="small" color={colors.secondary}>
+      <AppText variant="small" color={offer.fees?.delivery > 0 ? colors.warning : colors.secondary}>
         {fee}
       </AppText>
     </Touchable>

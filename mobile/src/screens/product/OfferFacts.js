@@ -9,12 +9,12 @@ import { joinFacts } from '../../utils/text';
 /** An offer's small print. A tap shows all of it, with any notices that the store requires. */
 const OfferFacts = ({ offer, onPress, style }) => {
   const inStock = offer.inStock && (offer.stale ? 'Was in stock' : 'In stock');
-  const facts = joinFacts(unitPriceText(offer.unitPrice), feeText(offer), inStock);
+  const facts = joinFacts(feeText(offer), unitPriceText(offer.unitPrice), inStock);
   const asOf = offer.notices.length > 0 && `As of ${momentText(offer.fetchedAt)}`;
 
   return (
     <Touchable
-      label={`Details from ${storeName(offer.storeId)}: ${joinFacts(facts, offer.title, asOf)}`}
+      label={joinFacts(facts, offer.title, asOf, `Details from ${storeName(offer.storeId)}`)}
       onPress={() => onPress(offer)}
       style={[styles.facts, style]}
     >

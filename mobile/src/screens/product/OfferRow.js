@@ -14,13 +14,17 @@ import OfferPrice from './OfferPrice';
 import StoreMark from './StoreMark';
 
 const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
-  const { cramped } = useLayout();
+  const { cramped, largeText } = useLayout();
   const store = storeName(offer.storeId);
+  const badged = isCheapest || isFastest || offer.stale;
   const quick = isBuyable(offer) && isFast(offer);
 
   return (
-    <Card testID="offer" style={[styles.card, !offer.inStock && styles.soldOut]}>
-      {(isCheapest || isFastest || offer.stale) && (
+    <Card
+      testID="offer"
+      style={[styles.card, badged && styles.badged, !offer.inStock && styles.soldOut]}
+    >
+      {badged && (
         <View style={styles.badges}>
           {isCheapest && <Badge title="Cheapest" tone="good" icon="pricetag" />}
           {isFastest && <Badge title="Fastest" tone="accent" icon="flash" />}
@@ -46,8 +50,8 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
         {!cramped && <OfferPrice offer={offer} />}
       </View>
       {cramped && <OfferPrice offer={offer} inline />}
-      <View style={!cramped && styles.bottom}>
-        <OfferFacts offer={offer} onPress={onInspect} style={!cramped && styles.facts} />
+      <View style={largeText ? styles.stacked : styles.bottom}>
+        <OfferFacts offer={offer} onPress={onInspect} style={!largeText && styles.facts} />
         <Button
           title="Go to store"
           label={`Go to store: ${store}`}
@@ -61,12 +65,21 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: space.xs, padding: space.md },
+  card: { gap: space.sm, padding: space.md },
+  // Badges sit astride the card's top edge.
+  badged: { marginTop: space.sm },
   soldOut: { backgroundColor: colors.page },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginBottom: space.xxs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.xs,
+    marginTop: -space.xl,
+    marginBottom: -space.xxs,
+  },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   store: { flex: 1 },
   bottom: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  stacked: { gap: space.sm },
   facts: { flex: 1 },
 });
 

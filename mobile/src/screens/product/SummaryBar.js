@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
 import { colors, radius, shadows, space } from '../../styles';
-import { etaText } from '../../utils/offerText';
+import { etaText, feeText } from '../../utils/offerText';
 import { joinFacts } from '../../utils/text';
 
 // The bar covers the list, so its text grows less than the rest; the row holds the same facts.
@@ -14,11 +14,14 @@ const MAX_TEXT_SCALE = 1.3;
 const SummaryBar = ({ offer, title, onGo, onInspect }) => {
   const store = storeName(offer.storeId);
   const price = formatRupees(offer.price);
+  const heading = joinFacts(title, store);
+  // A known fee changes what the shopper pays, so it comes before the delivery time.
+  const note = offer.fees?.delivery > 0 ? feeText(offer) : etaText(offer);
 
   return (
     <View testID="summary-bar" style={styles.bar}>
       <Touchable
-        label={`Best offer. ${title}: ${price} at ${store}, ${etaText(offer)}. Show details`}
+        label={`Best offer. ${heading}: ${price} ${note}. Show details`}
         onPress={() => onInspect(offer)}
         style={styles.words}
       >
@@ -27,12 +30,12 @@ const SummaryBar = ({ offer, title, onGo, onInspect }) => {
           color={colors.secondaryOnDark}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
-          {joinFacts(title, etaText(offer))}
+          {heading}
         </AppText>
         <AppText variant="price" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {price}
           <AppText variant="caption" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {` at ${store}`}
+            {`  ${note}`}
           </AppText>
         </AppText>
       </Touchable>
