@@ -33,10 +33,7 @@ async function connectStore(entry, settings, { db, state, origin, onCall }) {
   const connector = connect({ http, state, credentials, options, standIn: Boolean(origin) });
   return {
     route: createRoute({ connector, http, sites: entry.sites }),
-    async close() {
-      await connector.close?.();
-      await http.close();
-    },
+    close: () => Promise.all([connector.close?.(), http.close()]),
   };
 }
 
@@ -65,6 +62,8 @@ export async function openStores({ settings, db, origins, onCall }) {
   return {
     all,
     get: (id) => byId.get(id),
-    close: async () => void (await Promise.all(connections.map(({ close }) => close()))),
+    async close() {
+      await Promise.all(connections.map(({ close }) => close()));
+    },
   };
 }

@@ -1,16 +1,16 @@
 import { normaliseBarcode } from '../../rules/barcode.js';
+import { parseRupees, toRupees } from '../../rules/money.js';
 import { plainText } from './html.js';
 import { secureUrl, siteUrl } from './links.js';
 import { badReply, pathPart } from './reply.js';
 
-const MAX_PAISE = 10_000_000_00;
 const MAX_ID = 100;
 const MAX_TITLE = 500;
 const MAX_LABEL = 200;
 const MAX_MARKUP = 4000;
 const MAX_BARCODES = 10;
 
-const isAmount = (paise) => Number.isInteger(paise) && paise >= 0 && paise <= MAX_PAISE;
+const isAmount = (paise) => Number.isInteger(paise) && parseRupees(toRupees(paise)) !== null;
 const isPrice = (paise) => isAmount(paise) && paise > 0;
 
 /** Overlong text is refused, not cut: its end may be what tells two packs apart. */

@@ -14,7 +14,8 @@ const AMAZON_NOTICES = [
  * - `scope`: what a price depends on. `sites`: where its links may lead, with or without "www.".
  * - `confirmsCoverage`: the store itself says whether it serves a PIN.
  * - `credentials`: settings that its route needs, by the name the connector reads them under.
- * - `options`: settings that it can do without. Either kind may have a `pattern` and an `example`.
+ * - `options`: settings that it can do without. Either kind may have a `pattern` with an
+ *   `example`, and a `sample` value if the sample market needs a particular one.
  * - `tag`: the link parameter that carries one of the credentials as the affiliate tag.
  * - `keepMs`, `notices`, `disclosure`: what its terms require of API content and of tagged links.
  * - `advice`: what to tell the operator about a kind of failure, where advice.js would mislead.
@@ -38,7 +39,12 @@ export const REGISTRY = [
     credentials: {
       id: { name: 'AMAZON_CREDENTIAL_ID' },
       secret: { name: 'AMAZON_CREDENTIAL_SECRET' },
-      version: { name: 'AMAZON_CREDENTIAL_VERSION', pattern: /^[23]\.2$/, example: '3.2 or 2.2' },
+      version: {
+        name: 'AMAZON_CREDENTIAL_VERSION',
+        pattern: /^[23]\.2$/,
+        example: '3.2 or 2.2',
+        sample: '3.2',
+      },
       partnerTag: { name: 'AMAZON_PARTNER_TAG' },
     },
     tag: { parameter: 'tag', credential: 'partnerTag' },

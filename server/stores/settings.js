@@ -116,7 +116,7 @@ export function readStoreSettings(env) {
 
 /** Settings for the sample market, which must never be handed the operator's credentials. */
 export function sampleStoreSettings(env) {
-  const placeholder = ([key, { example }]) => [key, example?.split(' ')[0] ?? 'sample'];
+  const placeholder = ([key, { sample = 'sample' }]) => [key, sample];
   return byStore((store) => ({
     connected: true,
     credentials: Object.fromEntries(Object.entries(store.credentials).map(placeholder)),

@@ -23,6 +23,7 @@ const QUICK_COOKIES = { xentrycontext: 'bbnow', xentrycontextid: '10' };
 // A location holds the delivery time of each service area, which drifts through the day.
 const LOCATION_MS = 10 * MINUTE_MS;
 const GUEST_MS = DAY_MS;
+const FORGOTTEN = ['wrong_location', 'bad_reply', 'credentials'];
 const SAME_TOWN_KM = 50;
 
 export const hosts = ['www.bigbasket.com'];
@@ -128,7 +129,7 @@ export function connect({ http, state }) {
     try {
       return await confirmAddress(place, { ...call, jar: CookieJar.deserializeSync(cookies) });
     } catch (error) {
-      if (['wrong_location', 'bad_reply', undefined].includes(error.kind)) return null;
+      if (!error.kind || FORGOTTEN.includes(error.kind)) return null;
       throw error;
     }
   }
