@@ -39,9 +39,9 @@ export function createAllowance({ db, now }) {
         await countOne(trx, day, network, QUESTIONS_PER_ADDRESS);
       });
 
-      return async function giveBack() {
+      return async function giveBack({ toAddress }) {
         // One row a statement: locking both in another order than `take` could deadlock.
-        for (const asker of [install, network]) {
+        for (const asker of toAddress ? [install, network] : [install]) {
           await db('guide_usage').where({ day, asker }).decrement('used');
         }
       };

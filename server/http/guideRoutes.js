@@ -5,6 +5,6 @@ export function guideRoutes({ guide }) {
   return Router().post('/guide', async (request, response) => {
     const { question, installId } = request.body ?? {};
     const answer = await guide.ask({ question, installId, address: response.locals.address });
-    response.set('Cache-Control', 'no-store').json(answer);
+    response.json(answer);
   });
 }
