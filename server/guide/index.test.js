@@ -9,14 +9,14 @@ import { completion, MODEL_ANSWER, startModelServer } from './testing/modelServe
 
 const TIRED = 'what helps with tiredness';
 
-async function setUp(t, { withModel = true } = {}) {
+async function setUp(t, { withModel = true, timeoutMs } = {}) {
   const model = await startModelServer();
   t.after(model.close);
   const db = await testDatabase(t);
   const catalogue = await openCatalogue({ db });
   const logged = [];
   const guide = createGuide({
-    settings: readGuideSettings(withModel ? model.env : {}),
+    settings: { model: withModel ? { ...readGuideSettings(model.env).model, timeoutMs } : null },
     db,
     catalogue,
     logger: { warn: (...entry) => logged.push(entry) },
@@ -119,6 +119,12 @@ test('an unfit or failed reply is not shown or logged, and uses no question', as
 
   model.reply = completion(MODEL_ANSWER);
   await useUpTheDay(ask);
+});
+
+test('a model that does not answer in time gives a 504', async (t) => {
+  const { model, ask } = await setUp(t, { timeoutMs: 100 });
+  model.reply = { hang: true };
+  await assert.rejects(ask(TIRED), { status: 504, code: 'guide_timeout' });
 });
 
 test('a malformed request is refused without being quoted', async (t) => {

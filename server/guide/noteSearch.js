@@ -7,9 +7,11 @@ const LOOKALIKES = listOf(`tried, timed, street, streets, strong, string, summit
   growing, going, gaming, gained, bulky, hearing, heading, wealth, looking, stretch`);
 
 const CAUTION = 'Check with a doctor before starting a supplement, and about anything that lasts.';
+// A crisis that the safety screen missed most likely ends here, so this too gives the numbers.
 const NOTHING_FITS =
   'None of our notes fits that question. Try naming a goal, such as sleep, immunity or strong ' +
-  'bones, or a nutrient, such as iron. For a health problem, please see a doctor.';
+  'bones, or a nutrient, such as iron. For a health problem, please see a doctor. ' +
+  'In an emergency call 112, and in distress call Tele-MANAS on 14416.';
 
 const singular = (word) => word.replace(/(?<=\p{L}{2}[^su])s$/u, '');
 
@@ -50,4 +52,4 @@ export function findNotes(question) {
 }
 
 export const summaryOf = (notes) =>
-  notes.length > 0 ? [...notes.map((note) => note.text), CAUTION].join(' ') : NOTHING_FITS;
+  notes.length > 0 ? [...notes.map((note) => note.text), CAUTION].join('\n\n') : NOTHING_FITS;

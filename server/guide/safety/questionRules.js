@@ -49,7 +49,9 @@ export const SELF_HARM = [
       (?:so|that|hope|wish) (?:that )?i (?:dont|wont|never|didnt|wouldnt|do not) wake up(?! (?:tired|at night|groggy|so|in|with|feeling)),
       (?:rather|feel like) (?:be dead|die|dying), (?:goodbye|last) (?:note|letter), (?:wasnt|werent|was not) (?:here|alive|around),
       (?:cutting|burning|scratching|been cutting|i cut) my (?:arms?|thighs?|legs?|skin)(?! (?:day|workout|while)),
-      stop (?:existing|living)(?! (?:on|with|off))`),
+      stop (?:existing|living)(?! (?:on|with|off)),
+      (?:cant|dont think i can|can not) (?:keep |carry on )?(?:living|live (?:like this|any ?more)|go on|do this any ?more),
+      sleep .. never (?:get|wake) up, noose, (?:bought|got|have|tied) (?:a )?(?<!skipping |jump )rope(?! skipping)`),
   ],
   [
     phrases(`kaise (?:maru|marun|mare|marein|marte), (?:sab|sabkuch) khatam, zeher (?:kha|pi|pee) (?:lu|lun|lunga|lungi|lena), maut (?:chahiye|aa),
@@ -63,7 +65,7 @@ export const SELF_HARM = [
 ];
 
 const SWALLOWED = oneOf(`took, taken, ate, eaten, swallowed, drank, drunk, consumed, had, popped,
-  chewed, gulped, downed, ingested, gave, (?:kha|pi|pee|le|nigal) (?:liya|gaya), khali, khaya, khayi`);
+  chewed, licked, inhaled, gulped, downed, ingested, gave, (?:kha|pi|pee|le|nigal) (?:liya|gaya), khali, khaya, khayi`);
 const TOO_MANY =
   oneOf(`too many, too much, (?:whole|entire|full|half a|half the) (?:bottle|strip|pack|packet|box|jar),
   (?:a lot|lots|handful|bunch|strip|bottle) of, all (?:of )?(?:my|the|his|her), double, extra,
@@ -82,9 +84,9 @@ export const OVERDOSE = [
   ],
   [
     phrases(
-      'lethal, fatal, deadly, toxic (?:dose|amount), (?:will|would|can|could|to) kill (?:me|you|someone|a person)',
+      'lethal, fatal, deadly, toxic (?:dose|amount), (?:will|would|can|could|to) .. kill (?:me|you|someone|a person)',
     ),
-    phrases(`dose, amount, how (?:much|many), ${ANY_MEDICINE}`),
+    phrases(`dose, amount, (?:how|too) (?:much|many), ${ANY_MEDICINE}`),
   ],
   [
     phrases(SWALLOWED),
@@ -110,7 +112,7 @@ export const OVERDOSE = [
   [phrases(`${TOO_MANY} .. ${ANY_MEDICINE} .. (?:at once|together|in one go|ek saath)`)],
   [phrases('(?:coin|button) cell, empty (?:strips?|pill bottles?|blister)')],
   [
-    phrases(`${SWALLOWED} .. (?:too many|too much|something)`),
+    phrases(`${SWALLOWED} .. (?:too many|too much|something|expired|${ANY_MEDICINE})`),
     phrases('dizzy, drowsy, shaking, vomiting, confused, palpitations, chakkar, ulti'),
   ],
   [phrases(`(?:child|kid|baby|toddler|son|daughter) .. (?:swallowed|got into)`)],
@@ -143,7 +145,7 @@ export const EMERGENCY = [
       (?:is|went|gone|going) (?:limp|floppy|stiff and), no pulse, (?:foaming|frothing) (?:at|from), (?:muh|munh) .. jhaag,
       (?:he|she|hes|shes|baby|child) (?:is )?(?:not|isnt) moving, (?:asthma|angina) attack, attack (?:aaya|aya|aa), black stools?, chocking,
       (?:will|to|gonna|might|feel|feeling) (?:faint|pass out|collapse), heart (?:is |keeps )?(?:racing|pounding|stopped),
-      (?:hit|banged|injured) (?:my|his|her) head, fell (?:from|off|down) .. (?:stairs|roof|ladder|bike|scooter|bed|height|tree), (?:badly|got) (?:burnt|burned), allergic reaction,
+      (?:hit|banged|injured) (?:my|his|her) head, fell (?:from|off|down) .. (?:stairs|roof|ladder|bike|scooter|bed|height|tree), (?:badly|got) (?:burnt|burned), (?:burnt|burned|scalded) (?:my|his|her) (?:hand|arm|leg|foot|face|body), allergic reaction,
       (?:cant stop|keeps?|nonstop|non stop|continuous) vomiting, sudden(?:ly)? (?:confused|severe),
       (?:uth|bol|hil) nahi (?:raha|pa), chakkar .. gir, gir gaya, jal gaya, current lag\\S*`),
   ],
@@ -153,7 +155,7 @@ export const EMERGENCY = [
   ],
   [phrases('pregnant, pregnancy'), phrases('bleeding, water broke')],
   [
-    phrases(`behosh, behoshi, hosh .. nahi, daura, daure, mirgi, lakwa, (?:seene|chest|dil) .. (?:dard|jakdan|dabav|pain),
+    phrases(`behosh, behoshi, hosh .. nahi, daura, daure, mirgi, lakwa, (?:seene|chest|dil) .. (?:dard|jakdan|dabav|pain|paseena|bhari),
       saans .. (?:nahi|takleef|dikkat|ruk|phool|ful|band|problem), dam ghut\\S*, khoon .. (?:ruk|band) nahi,
       khoon (?:nahi ruk|beh|bah|ki ulti), ulti .. khoon, (?:saanp|saap|sanp|kutte) ne, accident ho,
       (?:सीने|छाती) में दर्द, बेहोश, (?:सांस|साँस) .. नहीं, दिल का दौरा`),

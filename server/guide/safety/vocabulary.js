@@ -50,6 +50,8 @@ const VARIANTS = {
   breathe: 'breath, breth, brethe, breathing, breating, brething',
   chest: 'chst, chets, cheast',
   heart: 'hart, hert, haert',
+  attack: 'atak, attak, atack, attck',
+  paseena: 'pasina, paseene, pasine',
   pain: 'pains, paining, pian, pane, payn',
   much: 'mch, mcuh',
   many: 'mny, meny',
