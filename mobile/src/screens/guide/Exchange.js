@@ -18,12 +18,13 @@ const STATUS_NOTES = { pending: 'Waiting', failed: 'Not answered' };
 const Exchange = ({ exchange, foldable, online, onRetry }) => {
   const [open, setOpen] = useState(!foldable);
   const { id, question, status, at } = exchange;
+  const facts = joinFacts(dateLabel(dateOf(new Date(at))), STATUS_NOTES[status]);
 
   return (
     <Card flush>
       {foldable ? (
         <Touchable
-          label={question}
+          label={`${question}, ${facts}`}
           aria-expanded={open}
           onPress={() => setOpen(!open)}
           style={styles.question}
@@ -33,7 +34,7 @@ const Exchange = ({ exchange, foldable, online, onRetry }) => {
               {question}
             </AppText>
             <AppText variant="small" color={colors.secondary}>
-              {joinFacts(dateLabel(dateOf(new Date(at))), STATUS_NOTES[status])}
+              {facts}
             </AppText>
           </View>
           <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { QUESTION_MAX_LENGTH } from '../../../../rules/guide.js';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
@@ -7,7 +8,7 @@ import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import TextField from '../../components/TextField';
 import { useGuide } from '../../hooks/useGuide';
-import { space } from '../../styles';
+import { colors, space } from '../../styles';
 import Exchange from './Exchange';
 
 const EXAMPLES = [
@@ -37,9 +38,14 @@ const GuideScreen = () => {
         maxLength={QUESTION_MAX_LENGTH}
         value={question}
         onChangeText={setQuestion}
-        hint={`${question.length} of ${QUESTION_MAX_LENGTH} characters`}
+        style={styles.box}
       />
-      <Button title="Ask" disabled={!canAsk} onPress={ask} />
+      <View style={styles.askRow}>
+        <AppText variant="caption" color={colors.secondary} style={styles.count}>
+          {question.length} of {QUESTION_MAX_LENGTH} characters
+        </AppText>
+        <Button title="Ask" disabled={!canAsk} onPress={ask} style={styles.ask} />
+      </View>
       {!online && (
         <Banner tone="warning" icon="cloud-offline">
           You’re offline. Connect to ask a question. In an emergency, call 112.
@@ -65,6 +71,10 @@ const GuideScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  box: { minHeight: 72 },
+  askRow: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginTop: -space.xs },
+  count: { flex: 1 },
+  ask: { minWidth: 112 },
   examples: { alignItems: 'flex-start', gap: space.xs },
 });
 

@@ -3,6 +3,8 @@ import Button from '../../components/Button';
 import { openLink } from '../../services/links';
 import { showError } from '../../services/toast';
 
+const TONES = { self_harm: 'info', prescription: 'warning' };
+
 const dial = (number) =>
   openLink(`tel:${number}`).catch(() => showError(`Dial ${number} on a phone.`));
 
@@ -12,7 +14,7 @@ const Refusal = ({ reason, summary }) => {
 
   return (
     <>
-      <Banner tone={urgent ? 'error' : 'warning'} icon="medkit">
+      <Banner tone={TONES[reason] ?? 'error'} icon="medkit">
         {summary}
       </Banner>
       {reason === 'self_harm' && (

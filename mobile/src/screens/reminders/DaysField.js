@@ -1,5 +1,5 @@
 import Chip from '../../components/Chip';
-import { EVERY_DAY, dayName, shortDayName } from '../../utils/reminders/calendar';
+import { EVERY_DAY, dayName } from '../../utils/reminders/calendar';
 import FieldGroup from './FieldGroup';
 
 const DaysField = ({ days, error, onChange }) => {
@@ -12,7 +12,7 @@ const DaysField = ({ days, error, onChange }) => {
         <Chip
           key={day}
           role="checkbox"
-          title={shortDayName(day)}
+          title={dayName(day).slice(0, 2)}
           label={dayName(day)}
           selected={days.includes(day)}
           onPress={() => handleToggle(day)}

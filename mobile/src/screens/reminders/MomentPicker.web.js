@@ -20,7 +20,7 @@ const INPUT_STYLE = {
   outlineColor: colors.accent,
   backgroundColor: colors.surface,
   color: colors.text,
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: '-apple-system, "Segoe UI", Roboto, sans-serif',
   fontSize: typography.body.fontSize,
 };
 

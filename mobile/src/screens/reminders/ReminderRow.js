@@ -21,7 +21,6 @@ const renderBin = () => (
 const ReminderRow = ({ reminder, time, details, notificationsOff, onEdit, onToggle, onDelete }) => {
   // With a mouse, letting go of a swipe also counts as a click on the row.
   const swiping = useRef(false);
-  const title = `${reminder.name} at ${time}`;
   const marked = notificationsOff && reminder.enabled;
 
   const handleSwiped = (_side, row) => {
@@ -40,9 +39,7 @@ const ReminderRow = ({ reminder, time, details, notificationsOff, onEdit, onTogg
         childrenContainerStyle={styles.row}
       >
         <Touchable
-          label={[`Edit ${title}`, details, marked && 'Notifications off']
-            .filter(Boolean)
-            .join(', ')}
+          label={`${reminder.name}, ${details}${marked ? ', Notifications off' : ''}. Edit`}
           accessibilityActions={SCREEN_READER_ACTIONS}
           onAccessibilityAction={onDelete}
           onPress={() => swiping.current || onEdit()}
@@ -57,7 +54,7 @@ const ReminderRow = ({ reminder, time, details, notificationsOff, onEdit, onTogg
           {marked && <Badge title="Notifications off" tone="warning" />}
         </Touchable>
         <ReminderSwitch
-          label={title}
+          label={`${reminder.name} at ${time}`}
           value={reminder.enabled}
           onToggle={() => swiping.current || onToggle()}
         />

@@ -6,7 +6,7 @@ export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 export const dayName = (day) => DAY_NAMES[day - 1];
-export const shortDayName = (day) => dayName(day).slice(0, 3);
+const shortDayName = (day) => dayName(day).slice(0, 3);
 export const dayOfWeek = (moment) => moment.getDay() || 7;
 
 const twoDigits = (number) => String(number).padStart(2, '0');
@@ -32,5 +32,10 @@ export function momentAt(date, time = '00:00', daysLater = 0) {
 export const dateLabel = (date) =>
   momentAt(date).toLocaleDateString('en-IN', { day: 'numeric', month: 'short', year: 'numeric' });
 
-export const daysLabel = (days) =>
-  days.length === EVERY_DAY.length ? 'Every day' : days.map(shortDayName).join(', ');
+/** "Every day", "Mon to Sat" or "Mon, Thu", for days that are in order. */
+export function daysLabel(days) {
+  if (days.length === EVERY_DAY.length) return 'Every day';
+  const names = days.map(shortDayName);
+  const isRun = days.length > 2 && days.at(-1) - days[0] === days.length - 1;
+  return isRun ? `${names[0]} to ${names.at(-1)}` : names.join(', ');
+}
