@@ -1,6 +1,7 @@
 import { isBreak, isEdge, isNumber } from './tokens.js';
 import * as units from './vocabulary/units.js';
 
+const BEFORE_A_BOAST = new Set(['to', 'up-to', 'standardized', 'removes', 'kills']);
 const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure', 'organic']);
 
 const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
@@ -18,7 +19,7 @@ function amountOf(type, value, unit, from, to) {
 function hasSuffix(tokens, at) {
   const [letters, form] = [tokens[at + 1], tokens[at + 2]];
   if (!form || !units.ALSO_SUFFIXES.has(letters.text)) return false;
-  if (letters.glued && letters.text === 'g') return false;
+  if (letters.glued && (letters.text === 'g' || letters.text === 'k')) return false;
   if (form.term.group === 'dose') return form.term.word !== 'bar' && !form.text.endsWith('s');
   return /^(syrup|suspension)$/.test(form.term.word) && tokens[at].value > 5;
 }
@@ -57,7 +58,11 @@ function readStrength(tokens, at) {
   const { value } = tokens[at];
   const next = tokens[at + 1];
   if (next.text === '%') {
-    const boast = value === 100 || value === 0 || NOT_A_STRENGTH.has(tokens[at + 2]?.text);
+    const boast =
+      value === 100 ||
+      value === 0 ||
+      NOT_A_STRENGTH.has(tokens[at + 2]?.text) ||
+      BEFORE_A_BOAST.has(tokens[at - 1]?.term.word);
     return amountOf(boast ? 'noise' : 'strength', value, '%', at, at + 1);
   }
   if (next.text === 'k' && next.glued) {
@@ -83,12 +88,15 @@ function readCount(tokens, at) {
     units.PIECES.has(next.text);
   if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
   let to = at + 1;
-  while (to < at + 5 && isCountAdjective(tokens[to])) to++;
+  // A count that opens a clause may name its product again: ", 60 Fish Oil Capsules".
+  const opensClause = isBreak(tokens[at - 1]);
+  while (to < at + 5 && isCountAdjective(tokens[to], opensClause)) to++;
   return isCountable(tokens[to]) ? amountOf('count', value, tokens[to].term.word, at, to) : null;
 }
 
-function isCountAdjective(token) {
+function isCountAdjective(token, opensClause) {
   if (!token || isCountable(token)) return false;
+  if (opensClause && token.term.kind === 'ingredient') return true;
   return units.COUNT_ADJECTIVES.has(token.text) || units.COUNT_ADJECTIVES.has(token.term.word);
 }
 
@@ -98,6 +106,9 @@ function readOther(tokens, at) {
   const then = tokens[at + 2];
   if ((text === 'x' || text === '*') && isNumber(then)) {
     return amountOf('times', value, '', at, at + 1);
+  }
+  if (text === 'x' && value < 10 && (then?.term.kind === 'claim' || then?.text === '/')) {
+    return amountOf('noise', value, '', at, at + 1);
   }
   if (text === 'in' && (isNumber(then) || then?.text === 'one')) {
     return amountOf('noise', value, '', at, at + 2);
@@ -144,6 +155,9 @@ function readNumber(tokens, at, earlier) {
   if ((before === 'x' || before === '*') && earlier?.to === at - 2) {
     return amountOf('times', value, '', at - 1, at);
   }
+  if (before === 'pack' && value < 10 && isEdge(tokens[at + 1])) {
+    return amountOf('times', value, '', at - 1, at);
+  }
   if (earlier?.type === 'times' && earlier.to === at - 1)
     return amountOf('count', value, '', at, at);
   return amountOf('bare', value, '', at, at);
@@ -176,7 +190,12 @@ export function readAmounts(tokens) {
     if (!isNumber(tokens[at])) continue;
     const amount = readNumber(tokens, at, amounts.at(-1));
     frame(tokens, amount);
-    for (let index = amount.from; index <= amount.to; index++) tokens[index].amount = amount;
+    for (let index = amount.from; index <= amount.to; index++) {
+      // The "effervescent" of "20 effervescent tablets" still describes the product.
+      const { kind, word } = tokens[index].term;
+      const describes = index > at && (kind === 'trait' || word === 'sugar-free');
+      if (!describes) tokens[index].amount = amount;
+    }
     amounts.push(amount);
     at = amount.to;
   }

@@ -48,13 +48,17 @@ export function leadingBrand(tokens, { isNamed = false } = {}) {
   if (!listed && !isOwn && !(isNamed && lead)) {
     return { id: '', isListed: false, first, last: first - 1, next: first, suffixes: [] };
   }
-  const titled = !listed && HONORIFICS.has(lead.text) && tokens[first + 1]?.term.word;
-  const id = listed?.id ?? (titled ? `${lead.text}-${tokens[first + 1].text}` : lead.text);
-  const last = listed?.last ?? (titled ? first + 1 : first);
+  // "Dr Ortho" and "T-Bact" are one name each.
+  const second = !listed && tokens[first + 1];
+  const isHalf =
+    HONORIFICS.has(lead.text) || (lead.text.length === 1 && second?.term?.kind !== 'form');
+  const isJoined = second && isHalf && (isWord(second) || second.glued);
+  const id = listed?.id ?? (isJoined ? lead.text + second.text : lead.text);
+  const last = listed?.last ?? (isJoined ? first + 1 : first);
   const suffixes = [];
   let next = last + 1;
   while (next < tokens.length) {
-    const again = listedAt(tokens, next);
+    const again = listedAt(tokens, isBreak(tokens[next]) ? next + 1 : next);
     if (again?.id === id) next = again.last + 1;
     else if (SUFFIXES.has(tokens[next].text)) suffixes.push(tokens[next++].text.replace(/s$/, ''));
     else break;

@@ -74,7 +74,7 @@ function findings(a, b) {
 function packsOf(a, b) {
   if (!a.bundle) return comparePacks(a.pack, b.pack);
   if (a.bundle.length === 0 || b.bundle.length === 0) return 'unknown';
-  return a.bundle.join() === b.bundle.join() && a.pack.times === b.pack.times ? 'same' : 'unknown';
+  return a.bundle.join() === b.bundle.join() ? 'same' : 'unknown';
 }
 
 /**

@@ -1,7 +1,11 @@
 import { isStrong } from './name.js';
+import { DESCRIPTORS, PLAIN_BY_DEFAULT } from './vocabulary/ingredients.js';
+import { setOf } from './vocabulary/list.js';
+import { PURPOSES } from './vocabulary/wording.js';
 
-const DESCRIPTORS = new Set(['multivitamin', 'protein', 'chyawanprash', 'probiotic']);
-const FOR_THE_YOUNG = new Set(['kids', 'baby']);
+const DESCRIBING = setOf(DESCRIPTORS);
+const PLAIN = setOf(PLAIN_BY_DEFAULT);
+const FOR_THE_YOUNG = new Set(['kids', 'junior', 'paediatric', 'baby']);
 const BY_AUDIENCE = new Set(['multivitamin', 'protein']);
 
 const conflict = (reason) => ({ level: 'conflict', reason });
@@ -9,6 +13,7 @@ const doubt = (reason) => ({ level: 'doubt', reason });
 const list = (terms) => [...new Set(terms.map((term) => term.word))].join(' ');
 const against = (ours, theirs) => [list(ours), list(theirs)].sort().join(' against ');
 const inGroup = (terms, group) => terms.filter((term) => term.group === group);
+const isNaming = (term) => term.kind !== 'claim' && term.kind !== 'trait';
 const isIn = (term, terms) => terms.some((other) => other.word === term.word);
 
 /** Whether a word is written apart, or run together with its neighbour, in the other name. */
@@ -46,15 +51,19 @@ function sharedBy(a, b) {
 
 /** Traits conflict when both listings state them: day and night, oily and dry, jar and refill. */
 function compareTraits(a, b) {
-  for (const group of ['time', 'skin', 'site', 'intake', 'container']) {
+  for (const group of ['time', 'skin', 'site', 'intake', 'grind', 'container']) {
     const [ours, theirs] = [inGroup(a.traits, group), inGroup(b.traits, group)];
     if (ours.length === 0 || theirs.length === 0 || ours.some((term) => isIn(term, theirs)))
       continue;
+    if (group === 'skin' && ours.concat(theirs).every(({ word }) => word !== 'oily')) continue;
     return (group === 'container' ? doubt : conflict)(`variant: ${against(ours, theirs)}`);
   }
   const isMedicine = a.isMedicine || b.isMedicine;
   const matters = ({ word, group }) =>
-    word === 'night' || word === 'effervescent' || (isMedicine && group === 'time');
+    word === 'night' ||
+    word === 'crunchy' ||
+    (group === 'time' && (isMedicine || !(a.isForSkin || b.isForSkin))) ||
+    (isMedicine && word === 'effervescent');
   const alone = [
     ...a.traits.filter((term) => matters(term) && !b.words.includes(term.word)),
     ...b.traits.filter((term) => matters(term) && !a.words.includes(term.word)),
@@ -67,7 +76,8 @@ function compareAudiences(a, b) {
     inGroup([...name, ...labels, ...told], 'audience'),
   );
   if (ours.length > 0 && theirs.length > 0) {
-    return ours.some((term) => isIn(term, theirs))
+    const isYoung = ({ word }) => FOR_THE_YOUNG.has(word);
+    return ours.some((term) => isIn(term, theirs) || (isYoung(term) && theirs.some(isYoung)))
       ? null
       : conflict(`for ${against(ours, theirs)}`);
   }
@@ -79,16 +89,22 @@ function compareAudiences(a, b) {
   return matters ? doubt(`only one is for ${stated[0].word}`) : null;
 }
 
-function compareLabels(a, b, hasOwnName) {
-  const [ours, theirs] = [
-    a.labels.filter((term) => term.kind !== 'claim' && !b.words.includes(term.word)),
-    b.labels.filter((term) => term.kind !== 'claim' && !a.words.includes(term.word)),
-  ];
-  if (ours.length > 0 && theirs.length > 0) return doubt(`variant: ${against(ours, theirs)}`);
-  // After a name of its own, an ingredient in brackets only explains that name.
-  const explains = (term) =>
-    hasOwnName && term.kind === 'ingredient' && !/taste|flavour/.test(term.group);
-  const alone = [...ours, ...theirs].filter((term) => !explains(term));
+function compareLabels(a, b, shared) {
+  const unmatched = (terms, other) => terms.filter((term) => !other.words.includes(term.word));
+  const [ours, theirs] = [unmatched(a.labels, b), unmatched(b.labels, a)];
+  const isTelling = (term) => isNaming(term) || (a.isForSkin && b.isForSkin);
+  const allOurs = [...ours.filter(isTelling), ...unmatched(a.asides, b)];
+  const allTheirs = [...theirs.filter(isTelling), ...unmatched(b.asides, a)];
+  if (allOurs.length > 0 && allTheirs.length > 0)
+    return doubt(`variant: ${against(allOurs, allTheirs)}`);
+  // After a name of its own or a herb, a nutrient or a use in brackets only explains that name.
+  const isHerb = shared.some(({ group }) => group === 'ayurveda');
+  const hasOwnName = isHerb || a.isTradeName || shared.some(({ kind }) => kind === 'coined');
+  const explains = ({ kind, group, word }) =>
+    DESCRIBING.has(word) ||
+    (isHerb && word === 'diabetic') ||
+    (hasOwnName && kind === 'ingredient' && !/taste|flavour|skincare/.test(group));
+  const alone = [...ours, ...theirs].filter((term) => isNaming(term) && !explains(term));
   return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
 }
 
@@ -104,21 +120,20 @@ function compareDescriptions(a, b) {
   return apart ? doubt(`described with ${against(ours, theirs)}`) : null;
 }
 
-function compareClaims(a, b, ours, theirs, shared) {
+/** One title may add claims to a name that both share, but two sets of claims are two lines. */
+function compareClaims(a, b, missing, shared) {
+  const isMedicine = a.isMedicine && b.isMedicine && !shared.some(isStrong);
+  const isStrict = isMedicine && !(a.isForSkin && b.isForSkin);
+  const [ours, theirs] = missing.map((terms) =>
+    terms.filter(({ kind, word }) => kind === 'claim' && (isStrict || !PURPOSES.has(word))),
+  );
   if (ours.length > 0 && theirs.length > 0) {
-    return shared.some(({ kind }) => kind === 'coined') &&
-      !a.isForSkin &&
-      !a.isMedicine &&
-      !b.isMedicine &&
-      !b.isForSkin
-      ? null
-      : doubt(`line: ${against(ours, theirs)}`);
+    const isOneRemedy =
+      !a.isForSkin && !b.isForSkin && shared.some(({ kind }) => kind === 'coined');
+    return isOneRemedy ? null : doubt(`line: ${against(ours, theirs)}`);
   }
   const alone = [...ours, ...theirs];
-  const isAnchored =
-    shared.some((term) => term.group !== 'audience') ||
-    (a.isTradeName && !a.isMedicine && !b.isMedicine);
-  const isStrict = a.isMedicine && b.isMedicine && !shared.some(isStrong);
+  const isAnchored = shared.some((term) => term.group !== 'audience');
   return alone.length > 0 && (!isAnchored || isStrict)
     ? doubt(`only one says ${list(alone)}`)
     : null;
@@ -127,8 +142,11 @@ function compareClaims(a, b, ours, theirs, shared) {
 function compareLines(a, b) {
   const shared = sharedBy(a, b);
   const hasOwnName = shared.some((term) => term.kind === 'coined');
+  const isPlain = shared.some(({ word }) => PLAIN.has(word));
   const isNeeded = (term) =>
-    term.kind !== 'claim' && term.kind !== 'trait' && !(hasOwnName && DESCRIPTORS.has(term.word));
+    isNaming(term) &&
+    !(hasOwnName && DESCRIBING.has(term.word)) &&
+    !(isPlain && term.word === 'unflavoured');
   const [ours, theirs] = [missingFrom(b, a), missingFrom(a, b)];
   const [needOurs, needTheirs] = [ours.filter(isNeeded), theirs.filter(isNeeded)];
   if (needOurs.length > 0 && needTheirs.length > 0) {
@@ -149,14 +167,9 @@ function compareLines(a, b) {
       return doubt(`line: ${against(strongOurs, strongTheirs)}`);
     }
   }
-  const isClaim = (term) => term.kind === 'claim';
   return (
-    compareClaims(a, b, ours.filter(isClaim), theirs.filter(isClaim), shared) ??
-    compareLabels(
-      a,
-      b,
-      hasOwnName || a.isTradeName || shared.some(({ group }) => group === 'ayurveda'),
-    ) ??
+    compareClaims(a, b, [ours, theirs], shared) ??
+    compareLabels(a, b, shared) ??
     (hasOwnName || shared.some(isStrong) ? null : compareDescriptions(a, b))
   );
 }

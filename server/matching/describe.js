@@ -1,5 +1,5 @@
 import { compareListings } from './compare.js';
-import { isPackAmount } from './name.js';
+import { isPackAmount, isStrong } from './name.js';
 import { describePack, quantityOf } from './packSize.js';
 import { analyse, readListing } from './read.js';
 import { isBreak, isWord } from './tokens.js';
@@ -8,16 +8,23 @@ import { ACRONYMS } from './vocabulary/spellings.js';
 import { CONTAINERS } from './vocabulary/units.js';
 
 const CAPITALS = setOf(ACRONYMS);
-const SMALL_WORDS = setOf('and of for with in mg mcg ml g gm');
+const SMALL_WORDS = setOf('and to n of for with in');
+const UNITS = setOf('mg mcg ml gm');
 const LONGEST_QUERY = 8;
 
 /** Words in capitals or in lower case get a capital; "MuscleBlaze", "SR" and "BCAA" stay. */
 function tidyCase(text) {
+  const isMixed = /[a-z]/.test(text);
   return text.replace(/(?<![\p{L}\d'])\p{L}[\p{L}']*/gu, (word, at) => {
     const lower = word.toLowerCase();
+    const isCapitals = word === word.toUpperCase();
     if (CAPITALS.has(lower)) return word.toUpperCase();
-    if (at > 0 && SMALL_WORDS.has(lower) && word.length > 1) return lower;
-    const isShouted = word.length > 3 && word === word.toUpperCase() && /[aeiouy]/.test(lower);
+    if (
+      at > 0 &&
+      (UNITS.has(lower) || (SMALL_WORDS.has(lower) && !(isMixed && isCapitals && word.length < 3)))
+    )
+      return lower;
+    const isShouted = isCapitals && word.length > 3 && /[aeiouy]/.test(lower);
     const body = isShouted ? lower : word.replace(/'S$/, "'s");
     return body[0].toUpperCase() + body.slice(1);
   });
@@ -34,7 +41,7 @@ function spell({ text, tokens, words, brand }, isKept, gap) {
       skipped = true;
       continue;
     }
-    spelt += skipped ? gap(token) : text.slice(end, token.start);
+    spelt += skipped ? gap : text.slice(end, token.start);
     spelt += text.slice(token.start, token.end);
     [end, skipped] = [token.end, false];
   }
@@ -46,75 +53,55 @@ function spell({ text, tokens, words, brand }, isKept, gap) {
 
 const isPackWord = (token) => isPackAmount(token) && token.term.group !== 'dose';
 
-/** Names to try, the tidiest first. */
-function* namesOf(reading) {
-  const { tokens, parts } = reading;
-  const isContainer = (token) => CONTAINERS.has(token.text) && token.term.kind === 'filler';
-  const isInName = (token) => token.place === 'head' || token.place === 'label';
-  const formIsNamed = tokens.some(
-    (token) => isInName(token) && token.term.word === parts.form.dose,
-  );
-  const isForm = ({ term }) =>
-    term.group === 'dose'
-      ? term.word === parts.form.dose && !formIsNamed
-      : parts.form.uses.includes(term.word) || parts.form.textures.includes(term.word);
-  const kept = new Set(tokens.filter((token) => isInName(token) && !isContainer(token)));
+/** The tokens of a tidy name: its words, its form once, and the signs and links between them. */
+function tidyTokens({ tokens, parts }) {
+  const { form, isForSkin } = parts;
+  const forms = new Set([form.dose, ...form.uses, ...form.textures]);
+  const kept = new Set();
   for (const token of tokens) {
-    const isNew = () => ![...kept].some((other) => other.term === token.term);
-    if ((isForm(token) || token.amount?.type === 'spf') && (token.amount || isNew()))
+    const isPackaging = CONTAINERS.has(token.text) && token.term.kind === 'filler';
+    if ((token.place === 'head' || token.place === 'label') && !isPackaging) {
       kept.add(token);
-    if (
-      isPackAmount(token) &&
-      (!isForm(token) || [...kept].some((t) => t !== token && t.term === token.term))
-    ) {
-      kept.delete(token);
+      forms.delete(token.term.word);
     }
   }
   tokens.forEach((token, at) => {
-    const isLink = token.term.kind === 'sign' || token.term.kind === 'connector';
-    if (!isLink || isPackAmount(token)) return;
-    const [before, after] = [tokens[at - 1], tokens[at + 1]];
-    const follows = !before || kept.has(before);
-    if (
-      token.text === '%' || (token.text === '+' && token.glued)
-        ? follows
-        : kept.has(after) && (follows || isWord(token))
-    ) {
+    const { kind, group, word } = token.term;
+    const isTelling = group === 'grind' || (group === 'audience' && !isForSkin);
+    if ((kind === 'form' && forms.delete(word)) || token.amount?.type === 'spf' || isTelling) {
       kept.add(token);
+    } else if ((kind === 'sign' || kind === 'connector') && !isPackAmount(token)) {
+      const follows = at === 0 || kept.has(tokens[at - 1]);
+      const isTrailing = token.text === '%' || (token.text === '+' && token.glued);
+      const leads = kept.has(tokens[at + 1]) && (follows || isWord(token));
+      if (isTrailing ? follows : leads) kept.add(token);
     }
   });
+  return kept;
+}
+
+/** Names to try, the tidiest first. */
+function* namesOf(reading) {
+  const { parts, tokens } = reading;
+  const { dose } = parts.form;
+  const isUnsaid =
+    dose && !parts.pack.size?.counted && !tokens.some(({ term }) => term.word === dose);
+  const ending = isUnsaid ? ` ${dose}` : '';
   if (!parts.bundle && parts.brand) {
-    const needsWord = (token) => token.term.group === 'audience' && !parts.isForSkin;
-    yield spell(
-      reading,
-      (token) => kept.has(token) || needsWord(token),
-      () => ' ',
-    );
-    yield spell(
-      reading,
-      (token) => kept.has(token) || needsWord(token),
-      () => ', ',
-    );
+    const kept = tidyTokens(reading);
+    const isKept = (token) => kept.has(token);
+    if (!parts.labels.some(isStrong)) yield spell(reading, isKept, ' ') + ending;
+    yield spell(reading, isKept, ', ') + ending;
   }
-  if (!parts.bundle)
-    yield spell(
-      reading,
-      (token) => !isPackWord(token),
-      () => ', ',
-    );
-  yield reading.text;
+  if (!parts.bundle) yield spell(reading, (token) => !isPackWord(token), ', ') + ending;
+  yield reading.text + ending;
 }
 
 function brandOf({ text, words, brand, brandField, isPrefixed }) {
   if (!brand.id) return '';
   const start = words[brand.first].start;
   const field = brandField.name;
-  if (
-    isPrefixed ||
-    (field &&
-      !brandField.isCompany &&
-      text.toLowerCase().startsWith(`${field.toLowerCase()} `, start))
-  ) {
+  if (isPrefixed || (field && text.toLowerCase().startsWith(`${field.toLowerCase()} `, start))) {
     return field;
   }
   return text.slice(start, words[brand.last].end);

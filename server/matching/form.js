@@ -1,4 +1,4 @@
-import { IMPLIED_FORMS, LOOSE_TEXTURES, SKIN_TEXTURES } from './vocabulary/forms.js';
+import { IMPLIED_FORMS, LOOSE_TEXTURES, ORAL_USES, SKIN_TEXTURES } from './vocabulary/forms.js';
 
 const isForm = (term) => term.kind === 'form';
 
@@ -7,7 +7,7 @@ export function isForSkin(tokens) {
   let found = false;
   for (const { term } of tokens) {
     if (term.group === 'dose' || term.group === 'protein') return false;
-    found ||= term.group === 'use' || SKIN_TEXTURES.has(term.word);
+    found ||= (term.group === 'use' && !ORAL_USES.has(term.word)) || SKIN_TEXTURES.has(term.word);
   }
   return found;
 }
@@ -35,13 +35,14 @@ export function readForm(tokens, packTerms, isCounted) {
     ...packed,
     ...(named.length > 0 && !isCounted ? [] : told),
   ].find((term) => term.group === 'dose');
-  if (dose) return { dose: dose.word, uses: [], textures: [] };
+  if (dose) return { dose: dose.word, portion: '', uses: [], textures: [] };
   const source = [named, packed, told.slice(0, 1)].find((terms) =>
     terms.some((term) => term.group !== 'portion'),
   );
   const textures = wordsIn(source ?? [], 'texture');
   return {
     dose: '',
+    portion: [...named, ...told, ...packed].find((term) => term.group === 'portion')?.word ?? '',
     uses: wordsIn(source ?? [], 'use'),
     textures: isCounted && source !== named ? [] : textures,
   };
@@ -53,6 +54,7 @@ const lacking = (words, other) => words.filter((word) => !other.words.includes(w
 
 function compareMissing(stated, silent) {
   const forms = formsOf(stated);
+  if (stated.form.dose && silent.form.portion) return 'conflict';
   if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
     return stated.pack.size?.counted ? 'conflict' : 'doubt';
   }
@@ -100,4 +102,4 @@ export function compareForms(a, b) {
 
 const sharesTexture = (a, b) => a.form.textures.length > 0 && b.form.textures.length > 0;
 
-export const describeForm = (parts) => formsOf(parts).join(' ') || 'none';
+export const describeForm = (parts) => formsOf(parts).join(' ') || parts.form.portion || 'none';

@@ -19,6 +19,7 @@ const LISTS = [
   ['trait', 'time', variants.TIMES],
   ['trait', 'skin', variants.SKIN_TYPES],
   ['trait', 'intake', variants.INTAKES],
+  ['trait', 'grind', variants.GRINDS],
   ['trait', 'site', forms.BROAD_SITES],
   ['variant', 'site', forms.NARROW_SITES],
   ['trait', 'container', forms.REFILLS],

@@ -1,6 +1,6 @@
 import { demote, readAmounts } from './amounts.js';
 import { remember } from './remember.js';
-import { cleanText, isEdge, isNumber, isWord, joinPhrases, split } from './tokens.js';
+import { cleanText, isBreak, isEdge, isNumber, isWord, joinPhrases, split } from './tokens.js';
 import { MEASURES } from './vocabulary/units.js';
 
 const LARGEST_LIKELY_COUNT = 240;
@@ -52,10 +52,15 @@ function statedIn(amounts, tokens) {
     if (type === 'times' && value > 1 && value < MAX_SIZE && Number.isInteger(value))
       times.add(value);
   }
+  const packs = [...times].reduce((product, value) => product * value, 1);
+  const withoutTotals = (sizes) =>
+    sizes.filter(
+      (size) => !sizes.some((one) => one !== size && sameSize(totalOf(one, packs), size)),
+    );
   return {
-    measures: sizesOf('measure', amounts, tokens),
-    counts: sizesOf('count', amounts, tokens),
-    times: [...times].reduce((product, value) => product * value, 1),
+    measures: withoutTotals(sizesOf('measure', amounts, tokens)),
+    counts: withoutTotals(sizesOf('count', amounts, tokens)),
+    times: packs,
   };
 }
 
@@ -78,21 +83,25 @@ export const readPackField = remember((text) => {
 /** Whether "40 Tablet" in a title is the pack, and not the strength as in "Telma 40 Tablet". */
 function isPackCount(amount, amounts, tokens, field) {
   const before = tokens[amount.from - 1];
-  const plural = tokens[amount.to].text.endsWith('s');
+  const isPlural = tokens[amount.to].text.endsWith('s');
   const isSetOff = before && (!isWord(before) || before.amount || before.term.kind === 'form');
-  const others = amounts.filter(
-    (other) =>
-      other !== amount && other.type === 'count' && (other.firm || other.from > amount.from),
-  );
-  const stated = [...field.counts.map((size) => size.amount), ...others.map(({ value }) => value)];
-  if (before?.text === '/' || before?.text === '+') return before.text === '+' && isSetOff;
-  if (stated.length > 0) return plural ? isSetOff || stated.includes(amount.value) : isSetOff;
+  if (before?.text === '/') return false;
+  const isLater = (other) => other.firm || other.from > amount.from;
+  const stated = [
+    ...field.counts.map((size) => size.amount),
+    ...amounts
+      .filter((other) => other.type === 'count' && isLater(other))
+      .map(({ value }) => value),
+  ];
+  if (stated.length > 0) {
+    const isRepeated = stated.includes(amount.value);
+    return isPlural ? isSetOff || isRepeated : isSetOff && isRepeated;
+  }
   if (isSetOff) return true;
-  const likely = amount.value <= LARGEST_LIKELY_COUNT;
-  return plural ? likely || amount.from > 1 : likely && amount.from > 1 && !hasSuffix(before);
+  const isLikely = amount.value <= LARGEST_LIKELY_COUNT;
+  const followsName = before && before.term.group !== 'line';
+  return isPlural ? isLikely || followsName : isLikely && followsName && amount.value % 10 === 0;
 }
-
-const hasSuffix = (token) => token.term.group === 'line';
 
 /** Decides the numbers whose meaning depends on the rest of the listing. */
 function settle(amounts, tokens, field) {
@@ -107,11 +116,18 @@ function settle(amounts, tokens, field) {
     if (!dose) break;
     const isLast = isEdge(tokens[amount.to + 1]);
     const before = tokens[amount.from - 1];
-    const followsPlural = before === dose && dose.text.endsWith('s');
-    if (amount.type === 'measure' && amount.unit === 'g' && amount.value <= 5) {
-      if (WEIGHED_DOSES.has(dose.term.word)) amount.type = 'strength';
+    const followsDose =
+      (before === dose || (isBreak(before) && tokens[amount.from - 2] === dose)) &&
+      (dose.text.endsWith('s') || dose !== tokens[0]);
+    const unit = tokens[amount.to];
+    const isLetters = /^(l|lb|oz)$/.test(unit.text) || (unit.text === 'g' && !unit.glued);
+    if (amount.type === 'measure' && isLetters && unit.start < dose.start && counted) {
+      if (WEIGHED_DOSES.has(dose.term.word)) demote(tokens, amount);
+    } else if (amount.type === 'measure' && amount.unit === 'g' && amount.value <= 5) {
+      if (WEIGHED_DOSES.has(dose.term.word) && (counted || before !== dose))
+        amount.type = 'strength';
     } else if (amount.type === 'bare' && !sized && isLast && amount.value <= LARGEST_LIKELY_COUNT) {
-      if (followsPlural || before?.text === '(') amount.type = 'count';
+      if (followsDose || before?.text === '(') amount.type = 'count';
     }
   }
 }

@@ -7,7 +7,7 @@ const plural = (unit) => unit.replace(/y$/, 'ie').replace(/ch$/, 'che') + 's';
 
 /** A bare number in a pack field takes its unit from the form. */
 function unitOf({ pack, form }) {
-  if (pack.size.counted) return form.dose || pack.size.unit || 'piece';
+  if (pack.size.counted) return form.dose || form.portion || pack.size.unit || 'piece';
   const forms = form.textures.length > 0 ? form.textures : form.uses;
   return pack.size.unit || (FLUIDS.has(forms.at(-1)) ? 'ml' : 'g');
 }
@@ -28,7 +28,7 @@ function describeSize({ amount, counted, exact }, unit) {
 /** The pack for people, such as "15 tablets" or "2 x 100 ml"; empty when it is unknown. */
 export function describePack(parts) {
   const { size, times } = parts.pack;
-  if (parts.bundle) return 'Combo';
+  if (parts.bundle) return parts.bundle.length > 0 ? 'Combo' : '';
   if (!size) return '';
   return `${times > 1 ? `${times} x ` : ''}${describeSize(size, unitOf(parts))}`;
 }

@@ -1,9 +1,10 @@
 import { normaliseBarcode } from '../../rules/barcode.js';
 import { readAmounts } from './amounts.js';
 import { leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
+import { readBundle } from './bundle.js';
 import { isForSkin, readForm } from './form.js';
 import { termOf } from './lexicon.js';
-import { isPackAmount, isStrong, placeWords } from './name.js';
+import { isStrong, placeWords } from './name.js';
 import { readPack, readPackField } from './pack.js';
 import { readFigures } from './strength.js';
 import { cleanText, isWord, joinPhrases, split } from './tokens.js';
@@ -15,48 +16,16 @@ import { setOf } from './vocabulary/list.js';
 const TRADE = setOf(TRADE_NAMES);
 const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
 const IMPLIES_PROTEIN = setOf('whey casein gainer');
-const BUNDLE_WORDS = setOf('combo combi hamper');
-const JOINERS = setOf('+ and with free');
 const NUTRIENTS = setOf('vitamins minerals medicines fitness protein');
+const TRUE_ANYWHERE = setOf('container skin grind');
 const PROTEIN_CLAIM = termOf('protein', 'claim');
 const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
+const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
 const NONE = Object.freeze([]);
-
-/** Several different products in one listing: each has a size or a form of its own. */
-function isBundle(tokens, packField, pack) {
-  if (packField.isCombo) return true;
-  let size = null;
-  let form = null;
-  let joined = false;
-  for (const [at, token] of tokens.entries()) {
-    const { text, term, amount } = token;
-    if (BUNDLE_WORDS.has(text) && pack.times === 1) return true;
-    if (JOINERS.has(text) && !amount) {
-      joined ||=
-        Boolean(size) && (text === '+' || isPackAmount(tokens[at - 1]) || !tokens[at - 1].place);
-      const follows = tokens[at - 1] === form && form?.place === 'head' && text !== 'with';
-      if (follows && text !== 'free' && hasOtherForm(tokens, at, form)) return true;
-    } else if (amount?.from === at && (amount.type === 'measure' || amount.type === 'count')) {
-      if (joined && size.to < at - 2) return true;
-      size = amount;
-    }
-    if (term.kind === 'form') form = token;
-  }
-  return false;
-}
-
-function hasOtherForm(tokens, joiner, form) {
-  for (let at = joiner + 1; at < tokens.length && tokens[at].term.kind !== 'break'; at++) {
-    const { kind, group } = tokens[at].term;
-    const isSeparate = at > joiner + 1 || tokens[joiner].text === '+';
-    if (kind === 'form' && group !== 'portion' && isSeparate) return form.term.word !== 'oil';
-  }
-  return false;
-}
 
 /** Sorts the words into the name, its labels and traits, and everything that the title says. */
 function sortWords(tokens, brand, packTerms, isWhole) {
-  const sorted = { name: [], spelt: [], labels: [], traits: [], told: [], words: [] };
+  const sorted = { name: [], spelt: [], labels: [], asides: [], traits: [], told: [], words: [] };
   const isTradeName = TRADE.has(brand.id);
   const hasSource = tokens.some(
     ({ term, place }) => place === 'head' && IMPLIES_PROTEIN.has(term.word),
@@ -69,16 +38,19 @@ function sortWords(tokens, brand, packTerms, isWhole) {
     if (kind === 'form') continue;
     const term = word === 'protein' && hasSource ? PROTEIN_CLAIM : token.term;
     const place = isWhole ? 'head' : isTradeName && NUTRIENTS.has(group) ? 'tail' : token.place;
-    if (kind === 'trait' && (place !== 'tail' || group === 'container')) sorted.traits.push(term);
-    else if (place === 'head') {
+    if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
+    if (kind === 'trait') {
+      const isNamed = place === 'head' || place === 'label';
+      if (isNamed || TRUE_ANYWHERE.has(group)) sorted.traits.push(term);
+      if (isNamed && group === 'skin') sorted.labels.push(term);
+    } else if (place === 'head') {
       sorted.name.push(term);
       sorted.spelt.push(token.text);
     } else if (place === 'label') sorted.labels.push(term);
     else if (kind !== 'claim') sorted.told.push(term);
   }
   for (const term of packTerms) {
-    const isRelease = term.kind === 'variant' && term.word.length === 2;
-    if (isRelease || term.kind === 'trait') sorted.words.push(term.word);
+    if (term.kind === 'trait') sorted.words.push(term.word);
     if (term.group === 'container' && !sorted.traits.some((t) => t.group === 'container')) {
       sorted.traits.push(term);
     }
@@ -87,17 +59,15 @@ function sortWords(tokens, brand, packTerms, isWhole) {
 }
 
 /** A trade name in a medicine's form, where any added word or number may be another drug. */
-function looksLikeMedicine({ name, form }, brand) {
+function looksLikeMedicine({ name, traits }, form, brand) {
   if (name.some((term) => term.group === 'medicines')) return true;
   if (brand.isListed || form.uses.length > 0) return false;
-  const isPlain = !name.some(
-    (term) => term.kind === 'ingredient' && !/flavour|taste/.test(term.group),
-  );
-  const ownWords = name.filter((term) => term.kind === 'coined').length;
-  const forms = form.dose ? [form.dose] : form.textures;
-  return (
-    isPlain && (ownWords === 0 || (ownWords === 1 && forms.some((w) => MEDICINE_FORMS.has(w))))
-  );
+  if (name.some(({ kind, group }) => kind === 'ingredient' && !/flavour|taste/.test(group)))
+    return false;
+  const count = (kind) => name.filter((term) => term.kind === kind).length;
+  if ([form.dose, ...form.textures].some((word) => MEDICINE_FORMS.has(word)))
+    return count('coined') <= 1;
+  return count('coined') + count('claim') <= 1 && !traits.some((term) => term.group === 'site');
 }
 
 function hasOneStrength(name) {
@@ -116,12 +86,12 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
   const isTradeName = TRADE.has(brand.id);
   const isCosmetic =
     forSkin && tokens.some(({ term }) => term.group === 'use' || term.group === 'site');
-  const opensWithForm = tokens.find(isWord)?.term.kind !== 'form';
+  const isHouse = brand.isListed || tokens.find(isWord)?.term.kind !== 'form';
   placeWords(tokens, {
     isForSkin: forSkin,
-    needsName: isPrefixed || isCosmetic || (opensWithForm && !isTradeName),
+    needsName: isCosmetic || (isPrefixed && !isTradeName) || (isHouse && !isTradeName),
   });
-  const bundle = isBundle(tokens, packField, pack);
+  const bundle = readBundle({ tokens, amounts, brand, pack, packField });
   const sorted = sortWords(tokens, brand, packField.terms, bundle || !brand.id);
   const form = readForm(tokens, packField.terms, Boolean(pack.size?.counted));
   const valueOf = (type) => amounts.find((amount) => amount.type === type)?.value ?? 0;
@@ -133,6 +103,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     name: sorted.name,
     spelt: sorted.spelt,
     labels: sorted.labels,
+    asides: sorted.asides,
     traits: sorted.traits,
     told: sorted.told,
     words: sorted.words,
@@ -145,12 +116,10 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     age: valueOf('age'),
     form,
     pack,
-    bundle: bundle
-      ? amounts.filter(({ type }) => /measure|count/.test(type)).map((a) => a.value)
-      : null,
+    bundle,
     isForSkin: forSkin,
     isTradeName,
-    isMedicine: looksLikeMedicine({ name: sorted.name, form }, brand),
+    isMedicine: looksLikeMedicine(sorted, form, brand),
     hasOneStrength: !isTradeName && hasOneStrength(sorted.name),
     barcodes: NONE,
     unprefixed: null,
@@ -163,10 +132,12 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
 export function analyse({ title, brand, pack }) {
   const clean = cleanText(title);
   const text = clean.endsWith('...') ? clean.replace(CUT_SHORT, '') || clean : clean;
-  const brandField = readBrandField(String(brand ?? ''));
+
   const packField = readPackField(String(pack ?? ''));
   const words = split(text);
   let own = leadingBrand(words);
+  // A title that opens with no brand may name it later: "Face Wash by Cetaphil".
+  const brandField = readBrandField(String(brand || (!own.id && BYLINE.exec(text)?.[1]) || ''));
   if (!own.id && startsWithField(brandField, words, own.first)) {
     own = leadingBrand(words, { isNamed: true });
   }
@@ -183,7 +154,7 @@ export function analyse({ title, brand, pack }) {
     isPrefixed: true,
   });
   // The field may have named the maker after all, so the title's own brand is kept as well.
-  if (own.isListed || (isStrong(words[own.first]?.term ?? PROTEIN_CLAIM) && own.id)) {
+  if (own.isListed || (own.id && words[own.first].term.kind !== 'claim')) {
     reading.parts.unprefixed = readTitle(asWritten).parts;
   }
   return reading;

@@ -16,7 +16,7 @@ export function readFigures(amounts, tokens) {
   for (const { type, value, unit, from } of amounts) {
     if (type !== 'bare' && type !== 'strength') continue;
     const figure = { value, unit };
-    if (tokens[from].place === 'tail') {
+    if (tokens[from].place === 'tail' || tokens[from].place === 'aside') {
       if (type === 'strength' || !tokens[from - 1]?.place) figures.told.push(figure);
       continue;
     }

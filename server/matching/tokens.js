@@ -17,6 +17,7 @@ export function cleanText(value) {
   let text = String(value ?? '').slice(0, MAX_TEXT_LENGTH);
   // Some feeds escape twice: "&amp;amp;".
   if (text.includes('&')) text = decodeHTML(decodeHTML(text));
+  if (text.includes('(s)')) text = text.replaceAll('(s)', 's');
   if (/[^ -_a-~]/.test(text)) {
     text = text
       .replace(/[®™©]|\p{Cf}/gu, '')
@@ -32,8 +33,13 @@ export function cleanText(value) {
   return (text.includes('  ') ? text.replace(/ +/g, ' ') : text).trim();
 }
 
+/** "Amlokind AT Tablet", but not "NO PARABENS", where capitals mean nothing. */
+function isShortWordInCapitals(text, at) {
+  return text[at + 1] <= 'Z' && /[a-z]/.test(text) && !/^.. [A-Z]{4}/.test(text.slice(at, at + 7));
+}
+
 function tokenOf(text, term, start, end, glued) {
-  return { text, term, start, end, glued, value: 0, amount: null, place: '' };
+  return { text, term, start, end, glued, isCapitals: false, value: 0, amount: null, place: '' };
 }
 
 /** Words, numbers, signs and breaks, each with its place in `text`, which is clean. */
@@ -63,6 +69,7 @@ export function split(text) {
     } else if (piece === '&' || (first >= 'a' && !'{|}'.includes(first))) {
       token.text = piece === '&' ? 'and' : piece.includes("'") ? piece.replace("'", '') : piece;
       token.term = lookUp(token.text).term;
+      token.isCapitals = piece.length === 2 && isShortWordInCapitals(text, match.index);
     }
     tokens.push(token);
     previous = token;
@@ -90,7 +97,7 @@ export function joinPhrases(tokens, from = 0) {
 
 export const isWord = (token) => token.term.word !== '';
 export const isNumber = (token) => token?.term === NUMBER;
-export const isBreak = (token) => token?.term === BREAK;
+export const isBreak = (token) => token?.term.kind === 'break';
 
 /** True where a title ends or pauses. */
-export const isEdge = (token) => !token || token.term === BREAK;
+export const isEdge = (token) => !token || isBreak(token);

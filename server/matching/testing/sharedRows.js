@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { sharedPath } from '../../testing/sharedData.js';
+import { classifyListing } from '../index.js';
 
 const NAMES_ITS_MAKER = new Set(['netmeds', 'tata1mg', '1mg']);
 
@@ -34,3 +35,11 @@ export function sharedListings() {
     .flatMap((file) => readRows(`listings/${file}`))
     .map((row) => ({ ...row, categoryHint: row.category_hint }));
 }
+
+/** The medicines among the 1mg and Apollo listings. Apollo's rows include a few supplements. */
+export const sharedMedicines = () =>
+  sharedListings().filter(({ store, categoryHint, ...listing }) =>
+    store === 'apollo'
+      ? classifyListing(listing).categoryId === 'medicines'
+      : store === 'tata1mg' && categoryHint === 'medicine',
+  );

@@ -36,7 +36,7 @@ export const BRANDS = `
   resource saffola fittify=saffola-fittify hajmola=dabur-hajmola gulabari=dabur-gulabari
   pudin-hara=dabur-pudin-hara honitus=dabur-honitus volini moov iodex
   vicks eno digene dettol savlon amrutanjan tiger-balm itch-guard ring-guard refresh
-  tata-1-mg=tata-1mg apollo-pharmacy=apollo-life pharmeasy liveasy=liv-easy everherb netmeds
+  a-to-z tata-1-mg=tata-1mg apollo-pharmacy=apollo-life pharmeasy liveasy=liv-easy everherb netmeds
 `;
 
 /** Brands that stand for one formula, so that naming its ingredients adds nothing. */
@@ -45,6 +45,7 @@ export const TRADE_NAMES = `
   uprise calcirol depura arachitol seacod maxirich maxepa polybion nurokind methycobal beplex wellman
   wellwoman shelcal calcimax ostocalcium gemcal cipcal calcimust dexorange livogen orofer autrin
   tonoferon zinconia dolo crocin calpol pacimol electral enerzal glucon-d protinex threptin betadine
+  digene gelusil gaviscon eno volini moov omnigel boroline strepsils pudin-hara a-to-z
 `;
 
 /** Short names that mean the brand only as a title's first word, or beside the full name. */

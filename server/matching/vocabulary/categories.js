@@ -4,7 +4,6 @@ export const CATEGORY_WORDS = {
     vitamin vitamins becosules zincovit revital supradyn limcee celin evion neurobion centrum becadexamin
     cobadex folvite uprise calcirol depura arachitol seacod maxirich polybion nurokind methycobal
     meganeuron beplex a-to-z wellman wellwoman nutrilite swisse antioxidant eldervit sunchem tayo
-    stevia sweetener sucralose sugar-free-gold sugar-free-natura
   `,
   minerals: `
     shelcal calcimax ostocalcium gemcal cipcal calcimust macalvit dexorange livogen orofer autrin fefol
@@ -14,22 +13,28 @@ export const CATEGORY_WORDS = {
     horlicks bournvita complan ensure pediasure protinex pentasure threptin glucerna prohance resource
     nutrition-drink health-drink nutritional-drink nutrition-powder nutritional-powder meal-replacement
     shake peptamen
+    nitrotech nitro-tech isopure iso dymatize celevida
   `,
   fitness: `
     workout gym bodybuilding energy-drink energy-gel sports-drink glucon-d enerzal gatorade slimming
     weight-loss weight-management keto amino afresh reload
+    mass muscleblaze muscletech optimum-nutrition bigmuscles isoleucine valine
   `,
   ayurveda: `
     ayurvedic ayurveda ayurved ayush unani siddha herbal herbs baidyanath dabur zandu patanjali divya
     hamdard kottakkal charak aimil dhootapapeshwar kapiva sri-sri vaidya vaidyas himalaya sandu unjha
     jiva axiom swadeshi vyas multani nagarjuna vaidyaratnam churna churan choornam taila tailam
     thailam prash hajmola liv-52 kudineer juice
+    confido speman tentex cystone septilin rumalaya gasex pilex evecare bonnisan dr-ortho
+    gripe-water ghunti lehya safi
   `,
   medicines: `
     antiseptic antacid laxative antifungal anti-fungal analgesic decongestant pain-relief pain-relieving
     cough fever eye-drop ear-drop nasal inhaler ointment lozenge dettol savlon betadine vicks volini
     moov iodex amrutanjan omnigel burnol soframycin eno digene gelusil gaviscon cremaffin electral
     itch-guard ring-guard candid strepsils saridon crocin dolo otrivin bandage band-aid sanitizer
+    bandaid rub vaporub
+    dusting-powder
   `,
   skincare: `
     skin face facial moisturiser moisturizer moisturising moisturizing spf acne fairness lip body-butter

@@ -17,7 +17,7 @@ export const USES = `
   cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes
   body-wash=bodywash=shower-gel hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
-  sunscreen=sunblock=sun-screen=sun-block=suncream soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar
+  sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar
   shampoo conditioner kit bleach primer sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste
   talc=dusting-powder mist
 `;
@@ -26,7 +26,7 @@ export const TEXTURES = `
   gel=jel cream=creme=crme=creams lotion ointment=oint balm=rub emulsion spray roll-on=rollon
   oil=tel=tail=taila=tailam=thailam=thaila powder=churna=churan=choorna=choornam=churnam=pwd
   granules=granule syrup=syp=syr suspension=susp expectorant drops=drop solution liquid tonic
-  juice=swaras paste=avaleha=avaleh jelly resin stick liniment dilution tincture=mother-tincture
+  juice=swaras paste=avaleha=avaleh=awaleha=awaleh jelly resin stick liniment dilution tincture=mother-tincture
   paint
 `;
 
@@ -46,6 +46,8 @@ export const FLUIDS = setOf(`
   lotion oil syrup suspension expectorant drops solution liquid tonic juice spray roll-on liniment
   dilution tincture cleanser body-wash hand-wash toner serum shampoo mist mouthwash sanitizer
 `);
+
+export const ORAL_USES = setOf('mouthwash gargle toothpaste');
 
 export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick');
 

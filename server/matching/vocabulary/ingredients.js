@@ -20,10 +20,10 @@ export const INGREDIENTS = {
     calcium magnesium zinc iron=ferrous selenium chromium potassium iodine copper boron manganese
   `,
   protein: `
-    whey protein=proteins casein gainer pea soy=soya peanut-butter=peanutbutter almond-butter albumen
+    whey protein=proteins casein pea soy=soya albumen
   `,
   fitness: `
-    creatine bcaa eaa glutamine arginine carnitine citrulline alanine taurine leucine lysine hmb zma cla
+    gainer creatine bcaa eaa glutamine arginine carnitine citrulline alanine taurine leucine lysine hmb zma cla
     pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
     nitric-oxide testosterone=testo tribulus garcinia=garcinia-cambogia green-coffee mct glucose dextrose
     maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb
@@ -79,6 +79,7 @@ export const TASTES = `
   kesar=saffron elaichi=cardamom pista=pistachio coconut apple green-apple grape berry=berries cherry
   pomegranate=anar papaya kiwi melon citrus rose jeera imli saunf paan masala jaggery=gur
   green-tea ice-cream=icecream butter beetroot
+  peanut-butter=peanutbutter almond-butter
 `;
 
 /** Besides Ayurvedic herbs, what a brand nearly always sells in one strength. */
@@ -86,3 +87,17 @@ export const SOLD_IN_ONE_STRENGTH = `
   flaxseed cod-liver-oil primrose spirulina chlorella milk-thistle grape-seed cranberry ginkgo ginseng
   garcinia green-coffee green-tea tribulus maca saw-palmetto apple-cider-vinegar arginine carnitine cla
 `;
+
+/** Blends, whose parts a title may list without naming another product, and those parts. */
+export const BLENDS = `
+  multivitamin protein whey gainer fish-oil cod-liver-oil omega3 omega369 dha epa chyawanprash
+  pre-workout electrolyte probiotic enzyme zma bcaa eaa apple-cider-vinegar
+`;
+
+/** Kinds of product that one store names beside a product's own name and another leaves out. */
+export const DESCRIPTORS = `
+  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors omega3 vati
+`;
+
+/** Powders that are unflavoured unless the title says otherwise. */
+export const PLAIN_BY_DEFAULT = `raw concentrate creatine glutamine citrulline`;

@@ -28,6 +28,8 @@ export const DEVICES = `
   dryer straightener brush toothbrush sponge loofah tweezer mirror comb diaper napkin tampon condom
   sanitary menstrual-cup organizer organiser pill-box tongue-cleaner knee-cap earbuds cotton-buds
   cotton-balls cotton-pads applicator electric rechargeable acupressure dispenser
+  first-aid-kit first-aid-box tape hot-and-cold-pack ice-bag lumbar knee-support
+  ankle-support
 `;
 
 export const COSMETICS = `
@@ -51,6 +53,13 @@ export const GROCERIES = `
   pickle chutney mayonnaise syrup-topping ghee paneer cheese curd jaggery honey tea coffee
   cashew raisins dates almonds walnuts makhana quinoa millet chia-seeds pumpkin-seeds sunflower-seeds
   seeds-mix trail-mix dry-fruits spice masala cooking-oil mustard-oil groundnut-oil sunflower-oil
-  rock-salt pink-salt black-salt sharbat squash soda soup infant-formula follow-up-formula
+  rock-salt pink-salt black-salt sharbat squash soup infant-formula follow-up-formula
   lactogen cerelac nan-pro similac aptamil dexolac
+  peanut-butter almond-butter spread crackers flakes
+`;
+
+/** Groceries too, even as tablets. */
+export const SWEETENERS = `
+  sweetener stevia sucralose xylitol erythritol saccharin aspartame sugar-free-gold sugar-free-natura
+  sugar-free-green
 `;

@@ -25,5 +25,5 @@ export const NUMBERED_LETTERS = `b1 b2 b3 b5 b6 b7 b9 b12 d2 d3 k1 k2 k7 q10`;
 
 /** Abbreviations that keep their capitals when a title in capitals is tidied. */
 export const ACRONYMS = `
-  spf bcaa eaa ors dha epa msm zma cla hmb mct aha bha uva uvb gnc vlcc sbl xxl dsr ksm dam acv
+  spf bcaa eaa ors dha epa msm zma cla hmb mct aha bha uva uvb gnc vlcc sbl xxl dsr ksm dam acv orsl
 `;

@@ -41,8 +41,8 @@ export const SERVINGS = setOf('serving servings serves serve scoops');
 
 /** Words that may stand between a count and its unit: "60 easy to swallow veg capsules". */
 export const COUNT_ADJECTIVES = setOf(`
-  veg vegetarian veggie vegan vegetable v n soft hard gelatin gelatine liquid filled chewable
-  effervescent coated film enteric uncoated sugar mini easy to swallow herbal ayurvedic natural
+  veg vegetarian veggie vegan vegetable v n soft hard gelatin gelatine liquid-filled chewable
+  effervescent coated film enteric uncoated sugar-free mini easy to swallow herbal ayurvedic natural
   sublingual dispersible plant based oral single delicious tasty flavoured flavored
 `);
 
@@ -59,5 +59,5 @@ export const AGES = setOf('years year yrs yr months month');
 /** "25 g protein" describes a serving. */
 export const PER_SERVING = setOf(`
   protein proteins bcaa bcaas eaa eaas carbs carb carbohydrates glutamine glutamic fibre fiber sugar
-  fat creatine collagen pure whey per serving scoop leucine citrulline plant
+  fat creatine collagen pure whey per serving scoop leucine citrulline plant vegan
 `);

@@ -3,25 +3,27 @@ export const LINE_WORDS = `
   plus forte=fort gold silver platinum diamond max=maxx pro ultra advance=advanced extra double
   triple super duo trio total active=activ rapid lite=light mini mega strong special xl xxl xtra
   prime elite black red blue green white pink yellow purple brown raw isolate=iso hydrolysed=hydrolyzed=hydro
-  beginner=beginners performance sport=sports cold flu spas kid-tab dsr xt neo next ace
+  beginner=beginners performance sport=sports cold flu spas dsr xt neo next ace
   intense=intensive matte=mattifying tinted foaming=foam waterproof micellar peel-off=peeloff=peel sheet
-  crunchy=crunch creamy unsweetened diabetic=diabetes keto lean mass slim power
+  tan=detan=de-tan unsweetened diabetic=diabetes keto lean mass slim power
   sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
   dt=dispersible sr=sustained-release er=extended-release pr=prolonged-release
   cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
   fragrance-free=unscented
+  mix
 `;
 
 /** Line words that are ordinary praise once the name is over: "advanced formula", "extra care". */
 export const PRAISE = `
   ultra advance extra double triple super total active rapid lite strong special raw performance
   intense matte power pro max cold flu diabetic lean mass slim prime sport white black green red
-  fragrance-free foaming creamy keto brown next plus
+  fragrance-free foaming keto brown next tan
+  mix
 `;
 
 export const AUDIENCES = `
   men=man=mens=male=him=gents women=woman=womens=female=her=ladies
-  kids=kid=child=children=childrens=junior=jr=paediatric=pediatric=ped=paed=toddler
+  kids=kid=child=children=childrens=toddler junior=jr paediatric=pediatric=ped=paed
   baby=babies=infant teen=teenager senior=elderly mother=mothers=mom=mama=prenatal=pregnancy
 `;
 
@@ -31,3 +33,8 @@ export const SKIN_TYPES = `oily dry sensitive normal combination`;
 
 /** Ways of taking a tablet that stores often leave out, though two of them never agree. */
 export const INTAKES = `chewable=chew effervescent=fizz sublingual`;
+
+export const GRINDS = `crunchy=crunch=chunky creamy`;
+
+/** How a tablet releases its drug. Some pharmacies add this after the form, and others do not. */
+export const RELEASES = `sr er pr cr mr dt md ir`;

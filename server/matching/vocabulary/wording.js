@@ -1,6 +1,8 @@
+import { setOf } from './list.js';
+
 /** Words that open the description: what follows them is no longer the name. */
 export const CONNECTORS = `
-  for with=w=enriched-with=infused-with=made-with=fortified-with=powered-by=blended-with=loaded-with=contains=containing
+  for with=enriched-with=infused-with=made-with=fortified-with=powered-by=blended-with=loaded-with=contains=containing
   helps=help=to-help supports promotes improves boosts reduces removes provides prevents protects
   relieves treats aids fights enhances gives cleanses nourishes hydrates moisturises=moisturizes
   brightens controls maintains strengthens increases restores soothes rejuvenates regulates purifies
@@ -29,6 +31,7 @@ export const FILLERS = `
   broad-spectrum uva uvb non-sticky non-greasy non-oily non-comedogenic cold-pressed=coldpressed
   high-absorption high-potency with-mother=with-the-mother=mother-vinegar=with-mother-vinegar with-pulp
   essential-oils
+  anti bio only up-to=upto over more most multi made-in-india series range edition transparent
 `;
 
 /**
@@ -37,7 +40,7 @@ export const FILLERS = `
  */
 export const CLAIMS = `
   health=healthy nutrition=nutritional=nutrient wellness wellbeing care daily=everyday
-  drink=drinks mix shake beverage energy=energising=energizing immunity=immune booster=boost=boosting
+  drink=drinks=drink-mix nutrition-mix health-mix shake beverage energy=energising=energizing immunity=immune booster=boost=boosting
   support relief=reliever=relieving pain ache fever headache cough throat sore congestion blocked
   allergy acidity gas antacid heartburn indigestion digestion=digestive constipation laxative bloating
   stomach gut bowel appetite liver kidney heart cardiac brain memory mind bone joint muscle knee back
@@ -46,7 +49,7 @@ export const CLAIMS = `
   metabolism detox stress anxiety sleep calm relaxation mood focus fitness workout gym
   antioxidant=anti-oxidant antiseptic=anti-septic disinfectant antibacterial=anti-bacterial
   antifungal=anti-fungal germ protection=protect=protecting=protective defence=defense shield
-  first-aid anti effective fast=fast-acting quick instant long lasting action complete balanced=balance=balancing
+  first-aid effective fast=fast-acting quick instant long lasting action complete balanced=balance=balancing
   essential original=regular classic standard traditional organic plant=plant-based based wild fresh=freshness
   high low rich real true good great better perfect ultimate superior powerful potent enriched fortified
   micronised=micronized monohydrate concentrate blend complex therapy treatment remedy system expert
@@ -60,12 +63,27 @@ export const CLAIMS = `
   lifting tightening repair=repairing renewal=renewing revitalising=revitalizing rejuvenating=rejuvenation
   replenishing restoring exfoliating=exfoliation polishing toning tone even complexion flawless spotless=spot-less
   acne pimple blackhead whitehead blemish pigmentation=hyperpigmentation spot dark circle marks scar pore
-  tan=detan=de-tan removal=remover=removing pollution oil-control=oil-clear oil-free=oilfree control
+  removal=remover=removing pollution oil-control=oil-clear oil-free=oilfree control
   sun uv lightweight=light-weight dull dullness damage fine lines texture finish look feel touch visibly
   activated virgin=extra-virgin unfiltered unpasteurized unrefined edible source goodness herbs
   root leaf=leaves seed fruit bark whole dried elemental chelated absorption bioavailable
   fatty acid mineral multimineral=multi-mineral=multi-minerals vitamin=vit=vitamins amino
   rehydration replacement free non grade fall dandruff massage slimming decongestant
+  supple=suppleness plump bouncy dewy non-drying irritation redness itch=itchy rash wound burn cut
+  barrier elasticity collagen-boosting impurities dirt sebum excess dead cell patchy uneven
+  crack=cracked chapped rough heal=healing hygiene odour=odor smell fragrance aroma luxury luxurious
+  enhancer=enhance=enhancing builder stimulant promoter regulator optimal maximum=maximal overall
+  general holistic nutritious wholesome superfood=superfoods wholefood multi-purpose=multipurpose
+  all-in-one dual tiredness fatigue weakness debility anaemia=anemia arthritis piles asthma thyroid
+  cardio uti=urinary-tract sprain muscular backache inflammation=inflammatory infection disorder
+  disease problem issue symptom level function flatulence reflux colic diarrhoea=diarrhea nausea
+  motion period menstrual hormonal sexual libido fertility respiration breath=breathe sinus eyesight
+  concentration cognitive alertness restful tranquil development mobility flexibility density fat
+  burn-fat calorie=calories zero trusted doctor science scientific patented finest choice select
+  favourite=favorite improved innovative unique exclusive signature readymade ready ready-to-drink
+  refresher rich-source mineral-based water-based water-resistant sweat-resistant resistant proof
+  white-cast absorbs quick-absorbing vitalizer=vitaliser revitalizer=revitaliser rejuvenator
+  energizer=energiser restorative curative preventive hydrochloride=hcl sulphate=sulfate
 `;
 
 /** Words that follow a brand's own name, in some titles and not in others. */
@@ -74,3 +92,16 @@ export const BRAND_SUFFIXES = `
   healthcare health pharma pharmacy labs lab laboratories cosmetics skincare professional paris london
   india foods sciences science biotech nutraceuticals remedies homeopathy natural herbal co company
 `;
+
+/** Claims that say only what the whole brand is for, so that they tell no two lines apart. */
+export const PURPOSES = setOf(`
+  pain relief health nutrition drink nutrition-mix health-mix original energy effective fast instant support acid vitamin
+  mineral based
+`);
+
+/** An unlisted word with one of these endings is English, and so a claim and not a coined name. */
+export const ENGLISH_ENDING = /(?:ing|ness|tion|ful|ifier|ly|ated|i[sz]ed|ment|ist)s?$/;
+
+/** Short words that are never a medicine's suffix, and those that may also lead to a number. */
+export const NEVER_SUFFIXES = setOf('and the for new veg usp per all box can tub pcs net buy usa');
+export const LINKS = setOf('of ip bp pa no in by to');

@@ -1,0 +1,70 @@
+import { termOf } from './lexicon.js';
+import { isEdge, isNumber, isWord } from './tokens.js';
+import { setOf } from './vocabulary/list.js';
+import { ENGLISH_ENDING, LINKS, NEVER_SUFFIXES } from './vocabulary/wording.js';
+
+const PLUS = termOf('plus', 'variant', 'line');
+const BAR = termOf('', 'break');
+const VITAMINS = new Map(
+  [...'acdek'].map((letter) => [letter, termOf(`vitamin-${letter}`, 'ingredient', 'vitamins')]),
+);
+const IN_CAPITALS = setOf('ip bp');
+const LIST_MARKS = setOf(', and +');
+const LONGEST_SUFFIX = 3;
+
+/** "Forte+ Tablet" has a Plus, while "Aloe + Amla" and "SPF 50+" have none. */
+function isPlus(before, sign, after) {
+  if (before && (!isWord(before) || before.amount || before.text === 'pa')) return false;
+  if (isEdge(after) || after.term.kind === 'form') {
+    return before?.term.kind !== 'form' || sign.glued;
+  }
+  const endsName = !before || before.term.kind === 'coined' || before.term.kind === 'variant';
+  return sign.glued && !after.glued && (endsName || isNumber(after));
+}
+
+/** "Amlokind-AT Tablet" and "Acton-OR 10's": a small English word where a suffix stands. */
+function isSuffix(before, token, after) {
+  const { text } = token;
+  if (text.length > LONGEST_SUFFIX || token.amount || NEVER_SUFFIXES.has(text)) return false;
+  if (token.isCapitals && !IN_CAPITALS.has(text)) return true;
+  if (!after) return text.length < LONGEST_SUFFIX;
+  if (!before && !LINKS.has(text) && text.length < LONGEST_SUFFIX && text !== 'an') return true;
+  const endsName = isEdge(after) || after.amount || /form|variant/.test(after.term.kind);
+  if (!endsName) return false;
+  if (!before) return true;
+  if (before.term.kind === 'form') return !LINKS.has(text) || isEdge(after);
+  if (before.amount) {
+    return /bare|strength/.test(before.amount.type) && !(LINKS.has(text) && isNumber(after));
+  }
+  return /coined|variant/.test(before.term.kind);
+}
+
+/** The E of "Vitamin C & E". */
+const isListedVitamin = (tokens, at) =>
+  VITAMINS.has(tokens[at].text) &&
+  LIST_MARKS.has(tokens[at - 1]?.text) &&
+  tokens[at - 2]?.term.word.startsWith('vitamin-');
+
+/** Gives signs and small words the meaning that their neighbours show. */
+export function interpret(tokens) {
+  // Sellers type a capital I where a store forbids the bar.
+  const usesBars = tokens.filter((token) => token.text === 'i' && !token.amount).length > 1;
+  const hasSpf = tokens.some((token) => token.text === 'spf');
+  tokens.forEach((token, at) => {
+    const { text, term } = token;
+    if (text === '+') {
+      if (isPlus(tokens[at - 1], token, tokens[at + 1])) token.term = PLUS;
+    } else if (term.kind === 'filler' || term.kind === 'connector') {
+      const isRating = text === 'pa' && (hasSpf || tokens[at + 1]?.text === '+');
+      if (!isRating && isSuffix(tokens[at - 1], token, tokens[at + 1])) {
+        token.term = termOf(text, 'variant', 'line');
+      }
+    } else if (term.kind === 'coined') {
+      if (text.length > 6 && ENGLISH_ENDING.test(text)) token.term = termOf(term.word, 'claim');
+    } else if (text === 'i' && usesBars) {
+      token.term = BAR;
+    } else if (isListedVitamin(tokens, at)) {
+      token.term = VITAMINS.get(text);
+    }
+  });
+}
