@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { holds } from '../../../../server/testing/property.js';
 import { EVERY_DAY, dateOf, dayOfWeek, momentAt, timeOf } from './calendar';
 import { NOTIFICATION_CAP, planReminders, planTriggers, slotsNeeded } from './triggers';
