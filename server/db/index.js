@@ -2,10 +2,19 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
+import { LRUCache } from 'lru-cache';
 import { OperatorError } from '../errors.js';
 
 const MIGRATIONS = fileURLToPath(new URL('migrations', import.meta.url));
+const REUSABLE = /^(select|insert|update|delete) /;
 const MIGRATION_LOCK = 7_310_001;
+
+/** Knex prepares a statement for every query, which costs more than most of them take to run. */
+function reuseStatements(connection) {
+  const prepare = connection.prepare.bind(connection);
+  const statements = new LRUCache({ max: 200, memoMethod: (sql) => prepare(sql) });
+  connection.prepare = (sql) => (REUSABLE.test(sql) ? statements.memo(sql) : prepare(sql));
+}
 
 function connectSqlite(file) {
   mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
@@ -20,6 +29,7 @@ function connectSqlite(file) {
         connection.pragma('busy_timeout = 10000');
         connection.pragma('journal_mode = WAL');
         connection.pragma('synchronous = NORMAL');
+        reuseStatements(connection);
         done();
       },
     },

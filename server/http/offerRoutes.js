@@ -36,6 +36,11 @@ function sendLine(response, result) {
     response.setHeader('Cache-Control', 'no-store, no-transform');
     response.setHeader('X-Accel-Buffering', 'no');
   }
+  // Lines that are ready in the same turn leave in one packet.
+  if (!response.writableCorked) {
+    response.cork();
+    setImmediate(() => response.uncork());
+  }
   response.write(line(result));
 }
 

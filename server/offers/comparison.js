@@ -18,10 +18,11 @@ function countdown(ms) {
  * its call runs on to fill the cache.
  */
 export async function runComparison(product, place, { mayAsk, onResult }, parts) {
-  const { catalogue, stored, memory, asking, metrics, deadlineMs } = parts;
+  const { catalogue, stored, memory, asking, metrics, deadlineMs, lull } = parts;
   const present = presenter({ ...parts, product, place });
   const deadline = countdown(deadlineMs);
   try {
+    await lull();
     const view = await stored.view(place);
     const [slots] = await stored.recall([product], view);
     const vet = (slot) => {

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../../rules/time.js';
 import { createAsking } from './asking.js';
 import { runComparison } from './comparison.js';
 import { pricedListing } from './findListing.js';
+import { createLull } from './lull.js';
 import { createMemory } from './memory.js';
 import { createStored } from './stored.js';
 
@@ -29,7 +30,7 @@ export async function createOffers({ deadlineMs = DEADLINE_MS, ...given }) {
   const memory = createMemory(db);
   const stored = await createStored({ ...given, memory });
   const asking = createAsking({ ...given, memory });
-  const parts = { ...given, memory, stored, asking, deadlineMs };
+  const parts = { ...given, memory, stored, asking, deadlineMs, lull: createLull() };
 
   const finished = new LRUCache({ max: REUSE_COUNT });
   const running = new Map();

@@ -21,6 +21,9 @@ export function createBudget({ storeId, budget, origin, db }) {
   const shared = createSharedRecord(db, `budget:${storeId}`);
   const backgroundQueue = new PQueue({ concurrency: 1 });
   const backgroundLimit = Math.max(budget.queue, MIN_BACKGROUND_QUEUE);
+  // Bookings are never given back, so a full queue stays full for a known time. Under a crowd,
+  // that refusal is repeated from here, by the number of calls asked for, with no database read.
+  const refusals = new Map();
   const closing = new AbortController();
   setMaxListeners(0, closing.signal);
 
@@ -35,7 +38,7 @@ export function createBudget({ storeId, budget, origin, db }) {
     pause?.until > now && pause.origin === origin ? pause : undefined;
 
   /** Takes one step in the ledger. With no ledger to consult, the store is not asked. */
-  async function attempt(step) {
+  async function attempt(step, calls) {
     if (closing.signal.aborted) throw closed();
     const outcome = await shared
       .update((record, now) => {
@@ -45,7 +48,11 @@ export function createBudget({ storeId, budget, origin, db }) {
       .catch((cause) => Promise.reject(busy('its budget could not be read', cause)));
 
     if (closing.signal.aborted) throw closed();
-    if (outcome.refusal) throw busy(outcome.refusal);
+    if (outcome.refusal) {
+      const error = busy(outcome.refusal);
+      if (outcome.fullForMs) refusals.set(calls, { error, until: Date.now() + outcome.fullForMs });
+      throw error;
+    }
     if (outcome.paused) {
       const { paused, retryAfterMs } = outcome;
       const seconds = Math.ceil(retryAfterMs / 1000);
@@ -65,9 +72,11 @@ export function createBudget({ storeId, budget, origin, db }) {
   }
 
   /** A shopper is answered by the first attempt. Background work that finds no room queues. */
-  async function book(step, priority) {
+  async function book(step, calls, priority) {
+    const refusal = priority !== 'background' && refusals.get(calls);
+    if (refusal?.until > Date.now()) throw refusal.error;
     if (priority !== 'background' || backgroundQueue.pending === 0) {
-      const outcome = await attempt(step);
+      const outcome = await attempt(step, calls);
       if (!outcome.retryInMs) return outcome;
     }
     if (backgroundQueue.size + backgroundQueue.pending >= backgroundLimit) {
@@ -87,10 +96,14 @@ export function createBudget({ storeId, budget, origin, db }) {
         await send();
         return;
       }
-      const { waitMs, sent } = await book((record, now) => {
-        const booking = ledger.book(record, 1, priority, now);
-        return { ...booking, sent: booking.waitMs === 0 && !ledger.send(record, now).retryInMs };
-      }, priority);
+      const { waitMs, sent } = await book(
+        (record, now) => {
+          const booking = ledger.book(record, 1, priority, now);
+          return { ...booking, sent: booking.waitMs === 0 && !ledger.send(record, now).retryInMs };
+        },
+        1,
+        priority,
+      );
       if (sent) return;
       await wait(waitMs);
       await send();
@@ -100,6 +113,7 @@ export function createBudget({ storeId, budget, origin, db }) {
     async reserve(calls, priority) {
       const { waitMs } = await book(
         (record, now) => ledger.book(record, calls, priority, now),
+        calls,
         priority,
       );
       if (waitMs > 0) await wait(waitMs);

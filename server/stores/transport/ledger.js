@@ -70,7 +70,8 @@ export function createLedger({ perSecond, burst, queue, perDay }) {
   function bookShopper(record, calls, now) {
     // Calls beyond the burst are booked as a debt, and sending paces them.
     const waitMs = all.waitFor(record.booked, Math.min(calls, burst), now);
-    if (waitMs > Math.ceil(longestWaitMs)) return { refusal: 'its queue is full' };
+    const fullForMs = waitMs - Math.ceil(longestWaitMs);
+    if (fullForMs > 0) return { refusal: 'its queue is full', fullForMs };
     charge(record, calls, now + waitMs, now);
     return { waitMs };
   }
