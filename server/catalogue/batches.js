@@ -20,14 +20,19 @@ export async function insertRows(trx, table, rows) {
   }
 }
 
+const nextTurns = new WeakMap();
+
 /**
  * Runs one of a long series of writes. SQLite has one writer at a time and no queue, so the gap
- * afterwards is what lets a running server in.
+ * between two of them is what lets a running server in.
  */
 export async function writeAndGiveWay(db, write) {
+  const wait = (nextTurns.get(db) ?? 0) - performance.now();
+  if (wait > 0 && !isPostgres(db)) await pause(wait);
   const started = performance.now();
   await db.transaction(write);
-  if (!isPostgres(db)) await pause(Math.max(MIN_GAP_MS, (performance.now() - started) / 2));
+  const ended = performance.now();
+  nextTurns.set(db, ended + Math.max(MIN_GAP_MS, (ended - started) / 2));
 }
 
 /** Deletes positions 0 to `count` of the rows that match `owner`, a batch at a time. */

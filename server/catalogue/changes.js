@@ -49,7 +49,6 @@ async function updateOpenChange(trx, id, values) {
 async function publish(trx, id) {
   const [{ revision }] = await trx('catalogue_clock').increment('revision').returning('revision');
   await updateOpenChange(trx, id, { state: 'published', revision });
-  return revision;
 }
 
 /** Publishes a small draft, and whatever `alongside(trx)` writes, in one transaction. */
@@ -57,9 +56,8 @@ export function commitChange(db, draft, { alongside, minor = false } = {}) {
   return db.transaction(async (trx) => {
     const id = await insertChange(trx, draft, minor);
     for (const [table, rows] of draftBatches(draft, id)) await insertRows(trx, table, rows);
-    const revision = await publish(trx, id);
+    await publish(trx, id);
     await alongside?.(trx);
-    return revision;
   });
 }
 
@@ -83,9 +81,8 @@ export async function openChange(db, draft) {
     },
     publish: (alongside) =>
       db.transaction(async (trx) => {
-        const revision = await publish(trx, id);
+        await publish(trx, id);
         await alongside(trx);
-        return revision;
       }),
     abandon: () =>
       db('catalogue_changes').where({ id, state: 'open' }).update({ state: 'abandoned' }),

@@ -1,7 +1,9 @@
 const UNPRINTABLE = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}\p{Surrogate}\s]+/gu;
+const MAY_NEED_CARE = /[^ -~]| {2}/;
 
 /** Stores' text on one line, with nothing that a terminal or PostgreSQL would act on. */
-export const plainText = (text) => text.replace(UNPRINTABLE, ' ').trim();
+export const plainText = (text) =>
+  (MAY_NEED_CARE.test(text) ? text.replace(UNPRINTABLE, ' ') : text).trim();
 
 /** The three fields that describe a listing, as they are stored and compared. */
 export const listingText = ({ title, brand, pack }) => ({

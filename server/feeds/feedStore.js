@@ -67,6 +67,9 @@ async function stageFeed(change, feed, onRows) {
       })
       .returning('id');
   });
+  // In the order of the index on product ids, a batch touches a few of its pages and not hundreds.
+  const productOf = (offer) => offer.placement.entry?.product.id ?? '';
+  feed.offers.sort((a, b) => (productOf(a) > productOf(b)) - (productOf(a) < productOf(b)));
   let position = 0;
   for (const batch of chunks(feed.offers)) {
     const rows = batch.map((offer) => toStoredRow(offer, feed.id, position++));
@@ -77,14 +80,14 @@ async function stageFeed(change, feed, onRows) {
 
 /**
  * Stages the draft and the feeds in short batches, then makes them all current in one small
- * transaction. Sets each feed's `id`, and returns the catalogue's new revision.
+ * transaction. Sets each feed's `id`, and leaves its offers in the order of their stored positions.
  */
 export async function replaceFeeds(db, { draft, feeds, hashes, now, allowShrink, onRows }) {
   const change = await openChange(db, draft);
   try {
     await change.stageDraft(onRows);
     for (const feed of feeds) await stageFeed(change, feed, onRows);
-    return await change.publish(async (trx) => {
+    await change.publish(async (trx) => {
       // Another import may have finished since the first check.
       if (!allowShrink) refuseShrunkFeeds(feeds, await currentFeeds(trx));
       for (const { id, storeId } of feeds) {

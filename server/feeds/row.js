@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { formatRupees, toRupees } from '../../rules/money.js';
-import { listingText, plainText, wordingOf } from '../catalogue/text.js';
+import { plainText, wordingOf } from '../catalogue/text.js';
 import { classifyListing } from '../matching/index.js';
 import { readMoment } from './dates.js';
 import { quote, refuse } from './refusal.js';
@@ -19,7 +19,8 @@ const DELIVERY_UNITS = {
 /** A function that gives a row's cell by field name: '' if there is none. */
 export function cellsOf(fields, columns) {
   return (field) => {
-    const text = (columns[field] && fields[columns[field]]) ?? '';
+    const text = columns[field] && fields[columns[field]];
+    if (!text) return '';
     const limit = FIELD_LIMITS[field] ?? FIELD_LIMIT;
     if (text.length > limit) refuse('field too long', `${field} is over ${limit} characters`);
     if (text.includes('\uFFFD')) refuse('not UTF-8', `${quote(text)}; save the file as UTF-8`);
@@ -29,8 +30,8 @@ export function cellsOf(fields, columns) {
 
 function readText(cell) {
   const optional = (field) => (values.isBlank(cell(field)) ? null : cell(field));
-  if (!/[\p{L}]/u.test(optional('title') ?? '')) refuse('no title');
-  return listingText({ title: cell('title'), brand: optional('brand'), pack: optional('pack') });
+  if (!/\p{L}/u.test(optional('title') ?? '')) refuse('no title');
+  return { title: cell('title'), brand: optional('brand'), pack: optional('pack') };
 }
 
 function readStore(text, { givenStore, fileStore }) {

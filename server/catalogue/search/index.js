@@ -7,6 +7,10 @@ import { createSpelling } from './spelling.js';
 const RANKED_A_KIND = 120;
 const MAX_RESULTS = 2000;
 const FEW_RESULTS = 3;
+const LONGEST_INDEXED_PREFIX = 3;
+const MAX_COMPLETIONS = 30;
+// Bounds the work for a long query that nothing answers.
+const MAX_TERMS_TRIED = 24;
 // Marks an extra token for the first word of a name. No search word contains it.
 const LEAD = '^';
 
@@ -15,22 +19,30 @@ const document = ({ words, otherWords }) =>
 
 const quoted = (word) => `"${word.replaceAll('"', '""')}"`;
 
-/** An FTS5 expression. Words are always quoted, so a shopper's text is never syntax. */
-function expression(terms, { wholeWords = false, leading = false } = {}) {
-  const alternatives = ({ word, prefix, corrections }, index) => {
+/**
+ * An FTS5 expression, or undefined if a term is in no product. Words are always quoted, so a
+ * shopper's text is never syntax.
+ */
+function expression(terms, spelling, { wholeWords = false, leading = false } = {}) {
+  const groups = terms.map(({ word, prefix, corrections }, index) => {
     const mark = leading && index === 0 ? LEAD : '';
-    const star = prefix && !wholeWords ? '*' : '';
-    const others = corrections.map((correction) => quoted(mark + correction));
-    return `(${[quoted(mark + word) + star, ...others].join(' OR ')})`;
-  };
-  return terms.map(alternatives).join(' AND ');
+    const spelt = (words) => words.map((each) => quoted(mark + each));
+    if (!prefix || wholeWords) return spelt([word, ...corrections].filter(spelling.has));
+    // FTS5 reads every row of a prefix that it has no index for, but whole words only as needed.
+    const completions = word.length > 1 && spelling.completions(word);
+    const isIndexed = mark.length + word.length <= LONGEST_INDEXED_PREFIX;
+    const useStar = !completions || completions.length > (isIndexed ? 1 : MAX_COMPLETIONS);
+    return [...(useStar ? [`${quoted(mark + word)}*`] : spelt(completions)), ...spelt(corrections)];
+  });
+  if (groups.some((group) => group.length === 0)) return undefined;
+  return groups.map((group) => `(${group.join(' OR ')})`).join(' AND ');
 }
 
 /** The search index: an in-memory FTS5 table whose rowids are the entries' ranks. */
 export function createSearchIndex() {
   const db = new Database(':memory:');
   db.exec(`create virtual table products using fts5(
-    words, content='', detail=none, columnsize=0, prefix='2 3',
+    words, content='', detail=none, columnsize=0, prefix='1 2 3',
     tokenize="ascii tokenchars '.${LEAD}'")`);
   const insert = db.prepare('insert into products (rowid, words) values (?, ?)');
   const remove = db.prepare(
@@ -56,19 +68,19 @@ export function createSearchIndex() {
   });
 
   /** The first `count` matches or more. Their order does not depend on `count`, so pages agree. */
-  function matches(terms, count, shelf) {
+  function matches(terms, widest, count, shelf) {
     const toEntries = (ranks) =>
       ranks.map((at) => shelf.entries[at]).filter((entry) => !shelf.isMerged(entry));
-    const widest = expression(terms);
     const pool = new Set(select.all(widest, RANKED_A_KIND));
     if (pool.size < RANKED_A_KIND) return rank(toEntries([...pool]), terms);
 
     const narrower = new Set([
-      expression(terms, { wholeWords: true }),
-      expression(terms, { leading: true }),
-      expression(terms, { leading: true, wholeWords: true }),
+      expression(terms, spelling, { wholeWords: true }),
+      expression(terms, spelling, { leading: true }),
+      expression(terms, spelling, { leading: true, wholeWords: true }),
     ]);
     narrower.delete(widest);
+    narrower.delete(undefined);
     for (const query of narrower) for (const at of select.all(query, RANKED_A_KIND)) pool.add(at);
     const ranked = rank(toEntries([...pool]), terms);
     if (ranked.length >= count) return ranked;
@@ -82,10 +94,14 @@ export function createSearchIndex() {
     search(shelf, text, { offset = 0, limit = 20 } = {}) {
       const end = offset + limit;
       const tried = new Set();
+      let termsTried = 0;
       for (const { terms, guessed } of readingsOf(text, spelling)) {
-        if (tried.has(expression(terms))) continue;
-        tried.add(expression(terms));
-        const found = matches(terms, end + 1, shelf);
+        const query = expression(terms, spelling);
+        if (!query || tried.has(query)) continue;
+        tried.add(query);
+        termsTried += terms.length;
+        if (termsTried > MAX_TERMS_TRIED) break;
+        const found = matches(terms, query, end + 1, shelf);
         if (found.length === 0) continue;
         return {
           products: found.slice(offset, end).map((entry) => entry.product),

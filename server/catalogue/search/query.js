@@ -23,7 +23,7 @@ const asTyped = (word) => ({ word, prefix: isLetters(word) && word.length > 1, c
 function* respaced(words, spelling) {
   for (const [at, word] of words.entries()) {
     const next = words[at + 1];
-    if (next && isLetters(word + next) && spelling.begins(word + next)) {
+    if (next && isLetters(word + next) && spelling.completions(word + next).length > 0) {
       yield words.toSpliced(at, 2, word + next);
     }
     if (!isLetters(word) || spelling.has(word)) continue;

@@ -38,7 +38,8 @@ export function createSpelling() {
 
   return {
     has: (word) => uses.has(word),
-    begins: (prefix) => startingLike(prefix).some((word) => word.startsWith(prefix)),
+    /** The known words that begin with a prefix of two letters or more. */
+    completions: (prefix) => startingLike(prefix).filter((word) => word.startsWith(prefix)),
 
     learn(text) {
       for (const word of text.split(' ')) if (word) add(word);
