@@ -107,12 +107,16 @@ function readOther(tokens, at) {
   if ((text === 'x' || text === '*') && isNumber(then)) {
     return amountOf('times', value, '', at, at + 1);
   }
-  if (text === 'x' && value < 10 && (then?.term.kind === 'claim' || then?.text === '/')) {
+  if (
+    text === 'x' &&
+    (then?.term.kind === 'claim' || then?.term.kind === 'ingredient' || then?.text === '/')
+  ) {
     return amountOf('noise', value, '', at, at + 1);
   }
   if (text === 'in' && (isNumber(then) || then?.text === 'one')) {
     return amountOf('noise', value, '', at, at + 2);
   }
+  if (text === 'sprays') return amountOf('noise', value, '', at, at + 1);
   if (units.SERVINGS.has(text)) return amountOf('servings', value, '', at, at + 1);
   if (units.AGES.has(text)) return amountOf('age', value, '', at, at + 1);
   if (units.BOASTS.has(text) && isBoast(tokens, at)) return amountOf('noise', value, '', at, at);

@@ -16,7 +16,8 @@ function joinsForms(tokens, at) {
   if (text !== '+' && text !== 'and') return false;
   for (let next = at + 1; next < tokens.length && !isBreak(tokens[next]); next++) {
     const { kind, group } = tokens[next].term;
-    if (kind === 'form' && group !== 'portion') return next > at + 1;
+    if (kind === 'form' && group !== 'portion')
+      return next > at + 1 && before.term.word !== 'sunscreen';
   }
   return false;
 }

@@ -1,4 +1,6 @@
 import { compareNames } from './compareNames.js';
+import { compareAudiences, compareTraits } from './compareTraits.js';
+import { conflict, doubt, versus } from './findings.js';
 import { compareForms, describeForm } from './form.js';
 import { comparePacks } from './pack.js';
 import { describePack } from './packSize.js';
@@ -7,7 +9,6 @@ import { compareFigures, describeFigures } from './strength.js';
 const PROTEIN_TOLERANCE = 2;
 
 const result = (verdict, reason) => ({ verdict, reason });
-const against = (ours, theirs) => [ours, theirs].sort().join(' against ');
 
 const isSameBrand = (a, b) =>
   a.brand === b.brand || a.brand + a.spelt[0] === b.brand || b.brand + b.spelt[0] === a.brand;
@@ -27,38 +28,36 @@ function alignBrands(a, b) {
 
 function compareBundles(a, b) {
   if (!a.bundle && !b.bundle) return null;
-  if (!a.bundle || !b.bundle) return { level: 'conflict', reason: 'only one is a bundle' };
+  if (!a.bundle || !b.bundle) return conflict('only one is a bundle');
   const isEqual =
     a.words.length === b.words.length && a.words.every((word) => b.words.includes(word));
-  return isEqual ? null : { level: 'doubt', reason: 'the bundles are worded differently' };
+  return isEqual ? null : doubt('the bundles are worded differently');
 }
 
 function compareStated(a, b) {
   if (a.spf && b.spf && a.spf !== b.spf) {
-    return { level: 'conflict', reason: `SPF ${against(a.spf, b.spf)}` };
+    return conflict(`SPF ${versus(a.spf, b.spf)}`);
   }
   if (a.spf !== b.spf && (a.isSpfNamed || b.isSpfNamed)) {
-    return { level: 'doubt', reason: 'only one has an SPF' };
+    return doubt('only one has an SPF');
   }
   if (a.protein && b.protein && Math.abs(a.protein - b.protein) > PROTEIN_TOLERANCE) {
-    return { level: 'doubt', reason: `grams of protein: ${against(a.protein, b.protein)}` };
+    return doubt(`grams of protein: ${versus(a.protein, b.protein)}`);
   }
   if (a.age && b.age && a.age !== b.age) {
-    return { level: 'doubt', reason: `age: ${against(a.age, b.age)}` };
+    return doubt(`age: ${versus(a.age, b.age)}`);
   }
   const areTwoHouses =
     a.suffixes.length > 0 &&
     b.suffixes.length > 0 &&
     !a.suffixes.some((s) => b.suffixes.includes(s));
-  return areTwoHouses
-    ? { level: 'doubt', reason: `brand: ${against(a.suffixes[0], b.suffixes[0])}` }
-    : null;
+  return areTwoHouses ? doubt(`brand: ${versus(a.suffixes[0], b.suffixes[0])}`) : null;
 }
 
 function finding(level, part, describe, a, b) {
   return level === 'agree'
     ? null
-    : { level, reason: `${part}: ${against(describe(a), describe(b))}` };
+    : { level, reason: `${part}: ${versus(describe(a), describe(b))}` };
 }
 
 function findings(a, b) {
@@ -66,7 +65,9 @@ function findings(a, b) {
     compareBundles(a, b),
     finding(compareFigures(a, b), 'strength', describeFigures, a, b),
     finding(compareForms(a, b), 'form', describeForm, a, b),
-    ...compareNames(a, b),
+    compareNames(a, b),
+    compareTraits(a, b),
+    compareAudiences(a, b),
     compareStated(a, b),
   ].filter(Boolean);
 }
@@ -87,7 +88,7 @@ export function compareListings(first, second) {
   const isUnbranded = !first.brand || !second.brand;
   const aligned = alignBrands(first, second) ?? (isUnbranded && sharesBarcode && [first, second]);
   if (!aligned) {
-    const brands = against(first.brand || 'none', second.brand || 'none');
+    const brands = versus(first.brand || 'none', second.brand || 'none');
     return result(sharesBarcode ? 'unsure' : 'different', `brand: ${brands}`);
   }
   const [a, b] = aligned;
@@ -104,6 +105,6 @@ export function compareListings(first, second) {
     );
   }
   if (packs === 'unknown' && sharesBarcode) return result('same', 'one barcode');
-  const reason = `pack: ${against(describePack(a) || 'unknown', describePack(b) || 'unknown')}`;
+  const reason = `pack: ${versus(describePack(a) || 'unknown', describePack(b) || 'unknown')}`;
   return result(packs === 'other' ? 'other_pack' : 'unsure', reason);
 }

@@ -1,20 +1,12 @@
-import { isStrong } from './name.js';
+import { against, conflict, doubt, isIn, list } from './findings.js';
+import { isActive, isStrong, isTaste } from './name.js';
 import { DESCRIPTORS, PLAIN_BY_DEFAULT } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
-import { PURPOSES } from './vocabulary/wording.js';
+import { COMMONPLACES, PURPOSES } from './vocabulary/wording.js';
 
 const DESCRIBING = setOf(DESCRIPTORS);
 const PLAIN = setOf(PLAIN_BY_DEFAULT);
-const FOR_THE_YOUNG = new Set(['kids', 'junior', 'paediatric', 'baby']);
-const BY_AUDIENCE = new Set(['multivitamin', 'protein']);
-
-const conflict = (reason) => ({ level: 'conflict', reason });
-const doubt = (reason) => ({ level: 'doubt', reason });
-const list = (terms) => [...new Set(terms.map((term) => term.word))].join(' ');
-const against = (ours, theirs) => [list(ours), list(theirs)].sort().join(' against ');
-const inGroup = (terms, group) => terms.filter((term) => term.group === group);
 const isNaming = (term) => term.kind !== 'claim' && term.kind !== 'trait';
-const isIn = (term, terms) => terms.some((other) => other.word === term.word);
 
 /** Whether a word is written apart, or run together with its neighbour, in the other name. */
 function isRespaced(a, at, b) {
@@ -49,46 +41,6 @@ function sharedBy(a, b) {
   return [...from(a, b), ...from(b, a)];
 }
 
-/** Traits conflict when both listings state them: day and night, oily and dry, jar and refill. */
-function compareTraits(a, b) {
-  for (const group of ['time', 'skin', 'site', 'intake', 'grind', 'container']) {
-    const [ours, theirs] = [inGroup(a.traits, group), inGroup(b.traits, group)];
-    if (ours.length === 0 || theirs.length === 0 || ours.some((term) => isIn(term, theirs)))
-      continue;
-    if (group === 'skin' && ours.concat(theirs).every(({ word }) => word !== 'oily')) continue;
-    return (group === 'container' ? doubt : conflict)(`variant: ${against(ours, theirs)}`);
-  }
-  const isMedicine = a.isMedicine || b.isMedicine;
-  const matters = ({ word, group }) =>
-    word === 'night' ||
-    word === 'crunchy' ||
-    (group === 'time' && (isMedicine || !(a.isForSkin || b.isForSkin))) ||
-    (isMedicine && word === 'effervescent');
-  const alone = [
-    ...a.traits.filter((term) => matters(term) && !b.words.includes(term.word)),
-    ...b.traits.filter((term) => matters(term) && !a.words.includes(term.word)),
-  ];
-  return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
-}
-
-function compareAudiences(a, b) {
-  const [ours, theirs] = [a, b].map(({ name, labels, told }) =>
-    inGroup([...name, ...labels, ...told], 'audience'),
-  );
-  if (ours.length > 0 && theirs.length > 0) {
-    const isYoung = ({ word }) => FOR_THE_YOUNG.has(word);
-    return ours.some((term) => isIn(term, theirs) || (isYoung(term) && theirs.some(isYoung)))
-      ? null
-      : conflict(`for ${against(ours, theirs)}`);
-  }
-  const stated = [...ours, ...theirs];
-  if (stated.length === 0 || new Set(stated.map(({ word }) => word)).size > 1) return null;
-  const matters =
-    FOR_THE_YOUNG.has(stated[0].word) ||
-    [...a.words, ...b.words].some((word) => BY_AUDIENCE.has(word));
-  return matters ? doubt(`only one is for ${stated[0].word}`) : null;
-}
-
 function compareLabels(a, b, shared) {
   const unmatched = (terms, other) => terms.filter((term) => !other.words.includes(term.word));
   const [ours, theirs] = [unmatched(a.labels, b), unmatched(b.labels, a)];
@@ -108,8 +60,10 @@ function compareLabels(a, b, shared) {
   return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
 }
 
-/** With no name of their own, "… with Neem" and "… with Charcoal" may be two products. */
-function compareDescriptions(a, b) {
+/** Where the name leaves it open, "… with Neem" and "… with Charcoal" may be two products. */
+function compareDescriptions(a, b, shared) {
+  const isSkincare = a.isForSkin && b.isForSkin;
+  if (shared.some(isSkincare ? isActive : isStrong)) return null;
   const [ours, theirs] = [a, b].map(({ told }) =>
     told.filter((term) => term.kind === 'ingredient'),
   );
@@ -124,22 +78,23 @@ function compareDescriptions(a, b) {
 function compareClaims(a, b, missing, shared) {
   const isMedicine = a.isMedicine && b.isMedicine && !shared.some(isStrong);
   const isStrict = isMedicine && !(a.isForSkin && b.isForSkin);
+  // Beside a kind of product that only one names, even a purpose may be the other's whole name.
+  const hasDescriptor = missing.flat().some(isActive);
   const [ours, theirs] = missing.map((terms) =>
-    terms.filter(({ kind, word }) => kind === 'claim' && (isStrict || !PURPOSES.has(word))),
+    terms.filter(({ word }) => isStrict || hasDescriptor || !PURPOSES.has(word)),
   );
-  if (ours.length > 0 && theirs.length > 0) {
-    const isOneRemedy =
-      !a.isForSkin && !b.isForSkin && shared.some(({ kind }) => kind === 'coined');
-    return isOneRemedy ? null : doubt(`line: ${against(ours, theirs)}`);
-  }
+  if (ours.length > 0 && theirs.length > 0) return doubt(`line: ${against(ours, theirs)}`);
   const alone = [...ours, ...theirs];
-  const isAnchored = shared.some((term) => term.group !== 'audience');
+  const isAnchored = shared.some(
+    ({ group, word }) => group !== 'audience' && !COMMONPLACES.has(word),
+  );
   return alone.length > 0 && (!isAnchored || isStrict)
     ? doubt(`only one says ${list(alone)}`)
     : null;
 }
 
-function compareLines(a, b) {
+/** What stands between the names of two listings of one brand: a finding, or null. */
+export function compareNames(a, b) {
   const shared = sharedBy(a, b);
   const hasOwnName = shared.some((term) => term.kind === 'coined');
   const isPlain = shared.some(({ word }) => PLAIN.has(word));
@@ -150,9 +105,7 @@ function compareLines(a, b) {
   const [ours, theirs] = [missingFrom(b, a), missingFrom(a, b)];
   const [needOurs, needTheirs] = [ours.filter(isNeeded), theirs.filter(isNeeded)];
   if (needOurs.length > 0 && needTheirs.length > 0) {
-    const isFlavour = [...needOurs, ...needTheirs].every(({ group }) =>
-      /flavour|taste/.test(group),
-    );
+    const isFlavour = [...needOurs, ...needTheirs].every(isTaste);
     return conflict(`${isFlavour ? 'flavour' : 'line'}: ${against(needOurs, needTheirs)}`);
   }
   const needed = [...needOurs, ...needTheirs];
@@ -170,11 +123,6 @@ function compareLines(a, b) {
   return (
     compareClaims(a, b, [ours, theirs], shared) ??
     compareLabels(a, b, shared) ??
-    (hasOwnName || shared.some(isStrong) ? null : compareDescriptions(a, b))
+    compareDescriptions(a, b, shared)
   );
-}
-
-/** What stands between two names of one brand: a list of `{ level: 'conflict'|'doubt', reason }`. */
-export function compareNames(a, b) {
-  return [compareLines(a, b), compareTraits(a, b), compareAudiences(a, b)].filter(Boolean);
 }

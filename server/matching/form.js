@@ -35,13 +35,14 @@ export function readForm(tokens, packTerms, isCounted) {
     ...packed,
     ...(named.length > 0 && !isCounted ? [] : told),
   ].find((term) => term.group === 'dose');
-  if (dose) return { dose: dose.word, portion: '', uses: [], textures: [] };
+  if (dose) return { dose: dose.word, isNamed: true, portion: '', uses: [], textures: [] };
   const source = [named, packed, told.slice(0, 1)].find((terms) =>
     terms.some((term) => term.group !== 'portion'),
   );
   const textures = wordsIn(source ?? [], 'texture');
   return {
     dose: '',
+    isNamed: source === named,
     portion: [...named, ...told, ...packed].find((term) => term.group === 'portion')?.word ?? '',
     uses: wordsIn(source ?? [], 'use'),
     textures: isCounted && source !== named ? [] : textures,
@@ -57,6 +58,12 @@ function compareMissing(stated, silent) {
   if (stated.form.dose && silent.form.portion) return 'conflict';
   if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
     return stated.pack.size?.counted ? 'conflict' : 'doubt';
+  }
+  // What a skincare product does is its name as much as anything: a scrub is not a moisturiser.
+  if (stated.form.isNamed && stated.form.uses.some((word) => word !== 'sunscreen')) {
+    return silent.words.includes('moisturising') && !stated.words.includes('moisturising')
+      ? 'conflict'
+      : 'doubt';
   }
   const hasName = silent.name.some((term) => term.kind === 'coined' || term.kind === 'claim');
   return forms.every((word) => IMPLIED_FORMS.has(word)) || (hasName && !silent.isTradeName)

@@ -4,6 +4,7 @@ import { setOf } from './vocabulary/list.js';
 import { ENGLISH_ENDING, LINKS, NEVER_SUFFIXES } from './vocabulary/wording.js';
 
 const PLUS = termOf('plus', 'variant', 'line');
+const MASK = termOf('mask', 'form', 'use');
 const BAR = termOf('', 'break');
 const VITAMINS = new Map(
   [...'acdek'].map((letter) => [letter, termOf(`vitamin-${letter}`, 'ingredient', 'vitamins')]),
@@ -39,6 +40,11 @@ function isSuffix(before, token, after) {
   return /coined|variant/.test(before.term.kind);
 }
 
+/** "Neem Pack, 50 g". */
+const isFacePack = (before, after) =>
+  /ayurveda|skincare/.test(before.term.group) &&
+  (isEdge(after) || after.amount?.type === 'measure');
+
 /** The E of "Vitamin C & E". */
 const isListedVitamin = (tokens, at) =>
   VITAMINS.has(tokens[at].text) &&
@@ -54,6 +60,8 @@ export function interpret(tokens) {
     const { text, term } = token;
     if (text === '+') {
       if (isPlus(tokens[at - 1], token, tokens[at + 1])) token.term = PLUS;
+    } else if (text === 'pack' && !token.amount && tokens[at - 1]?.term.kind === 'ingredient') {
+      if (isFacePack(tokens[at - 1], tokens[at + 1])) token.term = MASK;
     } else if (term.kind === 'filler' || term.kind === 'connector') {
       const isRating = text === 'pa' && (hasSpf || tokens[at + 1]?.text === '+');
       if (!isRating && isSuffix(tokens[at - 1], token, tokens[at + 1])) {

@@ -75,6 +75,9 @@ const HERBS = new Map(
     .map((text) => [fold(text), WORDS.get(text).term]),
 );
 
+/** `[text, term]` for each listed word that is not part of a phrase. */
+export const LISTED_WORDS = [...WORDS].flatMap(([text, { term }]) => (term ? [[text, term]] : []));
+
 export const BRAND_TREE = treeOf([['brand', '', BRANDS]]);
 
 function unlistedTerm(text) {

@@ -16,6 +16,9 @@ const LONGEST_CONTINUATION = 8;
 export const isPackAmount = (token) => PACK_AMOUNTS.has(token?.amount?.type);
 export const isStrong = ({ kind }) => kind === 'coined' || kind === 'ingredient';
 
+export const isTaste = ({ group }) => group === 'flavour' || group === 'taste';
+export const isActive = (term) => term.kind === 'ingredient' && !isTaste(term);
+
 const isFigure = (token) => token.amount?.type === 'bare' || token.amount?.type === 'strength';
 const isForm = (token) => token.term.kind === 'form';
 const isMeaningful = (token) => !token.amount && token.term.kind !== 'filler';
@@ -89,10 +92,10 @@ function placeLater(clause, isFirst, isForSkin) {
   tokens.forEach((token, at) => {
     const { group, word } = token.term;
     const isPraise = PRAISING.has(word) && (tokens.length > 1 || isListed);
-    const isTaste = (group === 'taste' || isFlavoured) && !isForSkin;
+    const picksTaste = (group === 'taste' || isFlavoured) && !isForSkin;
     if (isAlwaysNamed(clause, at, isForSkin)) token.place = 'head';
     else if (isPure && (isFirst || !(isPraise || group === 'site'))) token.place = 'head';
-    else if (label && (isFirst || isTaste)) token.place = 'label';
+    else if (label && (isFirst || picksTaste)) token.place = 'label';
     else if (isFirst && !lead && group === 'line' && !isPraise && !token.amount) {
       token.place = 'label';
     } else token.place = isAside ? 'aside' : 'tail';
@@ -138,7 +141,12 @@ export function placeWords(tokens, { isForSkin, needsName }) {
         RELEASED.has(clause.tokens[at].text) && clause.tokens[at - 1]?.term.group === 'dose';
       clause.tokens[at].place = isRelease ? 'label' : 'head';
     }
-    isNamed ||= clause.tokens.some((token) => namesSomething(token) || token.term.group === 'skin');
+    // A brand's range for men is as wide as the brand, so "Men Face Wash" still needs its name.
+    isNamed ||= clause.tokens.some((token) =>
+      token.term.group === 'audience'
+        ? !isForSkin
+        : namesSomething(token) || token.term.group === 'skin',
+    );
     hasForm ||= clause.tokens.some(isForm);
     if (end < clause.tokens.length) {
       placeLater({ lead: '', tokens: clause.tokens.slice(end) }, later++ === 0, isForSkin);

@@ -4,21 +4,24 @@ import { leadingBrand, needsPrefix, readBrandField, startsWithField } from './br
 import { readBundle } from './bundle.js';
 import { isForSkin, readForm } from './form.js';
 import { termOf } from './lexicon.js';
-import { isStrong, placeWords } from './name.js';
+import { isActive, isStrong, placeWords } from './name.js';
 import { readPack, readPackField } from './pack.js';
 import { readFigures } from './strength.js';
 import { cleanText, isWord, joinPhrases, split } from './tokens.js';
 import { TRADE_NAMES } from './vocabulary/brands.js';
 import { MEDICINE_FORMS } from './vocabulary/forms.js';
-import { SOLD_IN_ONE_STRENGTH } from './vocabulary/ingredients.js';
+import { SOLD_IN_ONE_STRENGTH, SOURCES } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 
 const TRADE = setOf(TRADE_NAMES);
 const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
-const IMPLIES_PROTEIN = setOf('whey casein gainer');
+const RICH_IN = new Map(
+  Object.entries(SOURCES).flatMap(([nutrient, list]) =>
+    [...setOf(list)].map((source) => [source, nutrient]),
+  ),
+);
 const NUTRIENTS = setOf('vitamins minerals medicines fitness protein');
 const TRUE_ANYWHERE = setOf('container skin grind');
-const PROTEIN_CLAIM = termOf('protein', 'claim');
 const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
 const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
 const NONE = Object.freeze([]);
@@ -27,8 +30,8 @@ const NONE = Object.freeze([]);
 function sortWords(tokens, brand, packTerms, isWhole) {
   const sorted = { name: [], spelt: [], labels: [], asides: [], traits: [], told: [], words: [] };
   const isTradeName = TRADE.has(brand.id);
-  const hasSource = tokens.some(
-    ({ term, place }) => place === 'head' && IMPLIES_PROTEIN.has(term.word),
+  const implied = RICH_IN.get(
+    tokens.find(({ term, place }) => place === 'head' && RICH_IN.has(term.word))?.term.word,
   );
   for (const token of tokens) {
     const { kind, group, word } = token.term;
@@ -36,7 +39,7 @@ function sortWords(tokens, brand, packTerms, isWhole) {
     if (kind === 'filler' || kind === 'connector') continue;
     if (!sorted.words.includes(word)) sorted.words.push(word);
     if (kind === 'form') continue;
-    const term = word === 'protein' && hasSource ? PROTEIN_CLAIM : token.term;
+    const term = word === implied ? termOf(word, 'claim') : token.term;
     const place = isWhole ? 'head' : isTradeName && NUTRIENTS.has(group) ? 'tail' : token.place;
     if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
     if (kind === 'trait') {
@@ -62,13 +65,15 @@ function sortWords(tokens, brand, packTerms, isWhole) {
 function looksLikeMedicine({ name, traits }, form, brand) {
   if (name.some((term) => term.group === 'medicines')) return true;
   if (brand.isListed || form.uses.length > 0) return false;
-  if (name.some(({ kind, group }) => kind === 'ingredient' && !/flavour|taste/.test(group)))
-    return false;
+  if (name.some(isActive)) return false;
   const count = (kind) => name.filter((term) => term.kind === kind).length;
   if ([form.dose, ...form.textures].some((word) => MEDICINE_FORMS.has(word)))
     return count('coined') <= 1;
   return count('coined') + count('claim') <= 1 && !traits.some((term) => term.group === 'site');
 }
+
+/** A sunscreen or a day cream has its SPF whether or not the title gives it. */
+const isMadeForSun = (form, { words }) => form.uses.includes('sunscreen') || words.includes('day');
 
 function hasOneStrength(name) {
   const ingredients = name.filter((term) => term.kind === 'ingredient');
@@ -89,7 +94,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
   const isHouse = brand.isListed || tokens.find(isWord)?.term.kind !== 'form';
   placeWords(tokens, {
     isForSkin: forSkin,
-    needsName: isCosmetic || (isPrefixed && !isTradeName) || (isHouse && !isTradeName),
+    needsName: isCosmetic || (!isTradeName && (isPrefixed || isHouse)),
   });
   const bundle = readBundle({ tokens, amounts, brand, pack, packField });
   const sorted = sortWords(tokens, brand, packField.terms, bundle || !brand.id);
@@ -110,8 +115,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     figures: readFigures(amounts, tokens),
     per: valueOf('per'),
     spf: spf?.value ?? 0,
-    isSpfNamed:
-      Boolean(spf) && tokens[spf.from].place === 'head' && !form.uses.includes('sunscreen'),
+    isSpfNamed: Boolean(spf) && tokens[spf.from].place === 'head' && !isMadeForSun(form, sorted),
     protein: valueOf('protein'),
     age: valueOf('age'),
     form,
@@ -132,7 +136,6 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
 export function analyse({ title, brand, pack }) {
   const clean = cleanText(title);
   const text = clean.endsWith('...') ? clean.replace(CUT_SHORT, '') || clean : clean;
-
   const packField = readPackField(String(pack ?? ''));
   const words = split(text);
   let own = leadingBrand(words);

@@ -1,3 +1,4 @@
+import { isActive } from './name.js';
 import { MILLIGRAMS } from './vocabulary/units.js';
 
 const inMilligrams = ({ value, unit }) => value * MILLIGRAMS[unit];
@@ -54,6 +55,11 @@ export function compareFigures(a, b) {
   }
   const isOneSided = allOurs.length === 0 || allTheirs.length === 0;
   if (unmatched.length === 0) return isMedicine && isOneSided ? 'doubt' : 'agree';
+  // With the main strength agreed, a supplement's title may go on to its lesser ingredients.
+  const leadsAgree = ours.length > 0 && theirs.length > 0 && isEqual(ours[0], theirs[0]);
+  const listsIngredients = a.name.some(isActive) && b.name.some(isActive);
+  if (leadsAgree && listsIngredients && !isMedicine && unmatched.every(({ unit }) => unit))
+    return 'agree';
   // A herb or an oil is rarely sold in two strengths, and stores often leave its weight out.
   const isWeight = unmatched.length === 1 && unmatched[0].unit === 'mg';
   return isWeight && a.hasOneStrength && b.hasOneStrength ? 'agree' : 'doubt';

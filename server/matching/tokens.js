@@ -1,5 +1,6 @@
 import { decodeHTML } from 'entities';
 import { longestPhrase, lookUp, termOf } from './lexicon.js';
+import { misspelt } from './typos.js';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -77,7 +78,7 @@ export function split(text) {
   return tokens;
 }
 
-/** Makes one token of each phrase in the vocabulary: "face wash", "vitamin b 12". */
+/** Makes one token of each phrase in the vocabulary: "face wash", "vitamin b 12". Mends typos. */
 export function joinPhrases(tokens, from = 0) {
   const joined = [];
   for (let index = from; index < tokens.length; index++) {
@@ -89,6 +90,8 @@ export function joinPhrases(tokens, from = 0) {
       token.text = phrase.term.word;
       token.end = tokens[phrase.last].end;
       index = phrase.last;
+    } else if (token.term.kind === 'coined') {
+      token.term = misspelt(token.text) ?? token.term;
     }
     joined.push(token);
   }

@@ -96,8 +96,14 @@ export const BLENDS = `
 
 /** Kinds of product that one store names beside a product's own name and another leaves out. */
 export const DESCRIPTORS = `
-  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors omega3 vati
+  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors vati
 `;
 
 /** Powders that are unflavoured unless the title says otherwise. */
 export const PLAIN_BY_DEFAULT = `raw concentrate creatine glutamine citrulline`;
+
+/** What a source is always rich in, so that a title may name either or both. */
+export const SOURCES = {
+  protein: 'whey casein gainer',
+  omega3: 'fish-oil cod-liver-oil krill salmon flaxseed',
+};

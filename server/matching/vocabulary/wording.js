@@ -15,7 +15,7 @@ export const FILLERS = `
   new pack packs packet bottle strip box tube container tub can bucket pump piece pcs count unit net wt
   size qty quantity approx value saver super-saver-pack super-saver family-pack value-pack
   buy online best price offer sale india indian mrp pa ip bp usp ww wv nf cfu
-  flavour=flavor=flavoured=flavored=flav=flavours=flavors taste variant
+  flavour=flavor=flavoured=flavored=flav=flavours=flavors=fragrance=scent taste variant
   supplement=supplements=supplementation dietary nutraceutical food product formula formulation
   oral topical anal rectal use medicine medicinal proprietary brand
   veg=vegetarian=veggie=vegetable=vegan gelatin=gelatine=soft-gelatin=soft-gelatine=hard-gelatin
@@ -31,7 +31,7 @@ export const FILLERS = `
   broad-spectrum uva uvb non-sticky non-greasy non-oily non-comedogenic cold-pressed=coldpressed
   high-absorption high-potency with-mother=with-the-mother=mother-vinegar=with-mother-vinegar with-pulp
   essential-oils
-  anti bio only up-to=upto over more most multi made-in-india series range edition transparent
+  anti bio into only up-to=upto over more most multi made-in-india series range edition transparent
 `;
 
 /**
@@ -71,10 +71,10 @@ export const CLAIMS = `
   rehydration replacement free non grade fall dandruff massage slimming decongestant
   supple=suppleness plump bouncy dewy non-drying irritation redness itch=itchy rash wound burn cut
   barrier elasticity collagen-boosting impurities dirt sebum excess dead cell patchy uneven
-  crack=cracked chapped rough heal=healing hygiene odour=odor smell fragrance aroma luxury luxurious
+  crack=cracked chapped rough heal=healing hygiene odour=odor smell aroma luxury luxurious
   enhancer=enhance=enhancing builder stimulant promoter regulator optimal maximum=maximal overall
   general holistic nutritious wholesome superfood=superfoods wholefood multi-purpose=multipurpose
-  all-in-one dual tiredness fatigue weakness debility anaemia=anemia arthritis piles asthma thyroid
+  all-in-one=all-in-1 dual tiredness fatigue weakness debility anaemia=anemia arthritis piles asthma thyroid
   cardio uti=urinary-tract sprain muscular backache inflammation=inflammatory infection disorder
   disease problem issue symptom level function flatulence reflux colic diarrhoea=diarrhea nausea
   motion period menstrual hormonal sexual libido fertility respiration breath=breathe sinus eyesight
@@ -84,6 +84,7 @@ export const CLAIMS = `
   refresher rich-source mineral-based water-based water-resistant sweat-resistant resistant proof
   white-cast absorbs quick-absorbing vitalizer=vitaliser revitalizer=revitaliser rejuvenator
   energizer=energiser restorative curative preventive hydrochloride=hcl sulphate=sulfate
+  metabolic cardiovascular husk metered specialist caring reduction benefit=benefits adaptogen
 `;
 
 /** Words that follow a brand's own name, in some titles and not in others. */
@@ -97,6 +98,9 @@ export const BRAND_SUFFIXES = `
 export const PURPOSES = setOf(`
   pain relief health nutrition drink nutrition-mix health-mix original energy effective fast instant support acid vitamin
   mineral based
+  specialist
+  protein omega3
+  monohydrate unflavoured
 `);
 
 /** An unlisted word with one of these endings is English, and so a claim and not a coined name. */
@@ -105,3 +109,6 @@ export const ENGLISH_ENDING = /(?:ing|ness|tion|ful|ifier|ly|ated|i[sz]ed|ment|i
 /** Short words that are never a medicine's suffix, and those that may also lead to a number. */
 export const NEVER_SUFFIXES = setOf('and the for new veg usp per all box can tub pcs net buy usa');
 export const LINKS = setOf('of ip bp pa no in by to');
+
+/** Claims that most of a brand's products make, so that sharing one shows nothing. */
+export const COMMONPLACES = setOf('moisturising care daily');
