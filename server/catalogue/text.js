@@ -1,9 +1,12 @@
 const UNPRINTABLE = /[\p{Cc}\p{Zl}\p{Zp}\p{Bidi_Control}\p{Surrogate}\s]+/gu;
+const TERMINAL_CODES = /\p{Cc}(?<!\s)\[[\d;]{0,20}[a-z]/giu;
 const MAY_NEED_CARE = /[^ -~]| {2}/;
 
 /** Stores' text on one line, with nothing that a terminal or PostgreSQL would act on. */
-export const plainText = (text) =>
-  (MAY_NEED_CARE.test(text) ? text.replace(UNPRINTABLE, ' ') : text).trim();
+export function plainText(text) {
+  if (!MAY_NEED_CARE.test(text)) return text.trim();
+  return text.replace(TERMINAL_CODES, '').replace(UNPRINTABLE, ' ').trim();
+}
 
 /** The three fields that describe a listing, as they are stored and compared. */
 export const listingText = ({ title, brand, pack }) => ({

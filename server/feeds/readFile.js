@@ -90,7 +90,11 @@ export async function readFeedFile(file, { givenStore, now, report, onTaken }) {
     });
   }
   if (result.rows.length === 0) {
-    throw fileError(file, seen === 0 ? 'it has no rows or items' : 'none of its rows is usable');
+    const causes = [...result.refused.keys()].join(', ');
+    throw fileError(
+      file,
+      causes ? `none of its rows is usable (${causes})` : 'it has no rows or items',
+    );
   }
   result.rows.sort((a, b) => a.line - b.line);
   return { ...result, hash: await hashFile(file) };

@@ -5,7 +5,7 @@ import { readDelivery } from '../stores/delivery.js';
 import { quote, refuse } from './refusal.js';
 
 const NOTHING = /^(?:|-+|–|n\/?a|#n\/a|nan|null|none|nil)$/i;
-const FOREIGN_CURRENCY = /[$€£¥₽]|(?<![a-z])(?!inr)[A-Z]{3}(?![a-z])(?<!INR|MRP)/;
+const FOREIGN_CURRENCY = /[$€£¥₽]|^(?!INR|MRP)[A-Z]{3} ?\d|\d ?(?!INR|MRP)[A-Z]{3}$/;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+?\d+$/i;
 const YES = /^(?:y|yes|true|t|1)$/;
 const NO = /^(?:n|no|false|f|0)$/;
@@ -22,9 +22,9 @@ export const isScientific = (text) => SCIENTIFIC.test(text);
 /** Paise, or null for a blank. */
 export function readAmount(text, what) {
   if (isBlank(text)) return null;
-  const paise = parseRupees(text);
+  const paise = parseRupees(text.normalize('NFKC'));
   if (paise !== null) return paise;
-  if (/\d/.test(text) && FOREIGN_CURRENCY.test(text)) {
+  if (FOREIGN_CURRENCY.test(text)) {
     refuse('currency is not INR', `${what} ${quote(text)}`);
   }
   return refuse(`unreadable ${what}`, `${quote(text)}; write rupees as 1299.50`);
