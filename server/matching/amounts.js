@@ -132,17 +132,19 @@ function isBoast(tokens, at) {
   return !couldBeSuffix && /filler|claim|form|sign/.test(before?.term.kind);
 }
 
-function readContainers(tokens, at) {
-  const { value } = tokens[at];
-  const then = tokens[at + 2];
-  const counted = isEdge(then) || isNumber(then) || ['of', 'x', 'pack', 'each'].includes(then.text);
-  if (!counted || value > 24 || !units.CONTAINERS.has(tokens[at + 1].text)) return null;
+function readContainers(tokens, at, isPackField) {
+  const [before, { value }, { text }, then] = [-1, 0, 1, 2].map((step) => tokens[at + step]);
+  const isCounted =
+    isEdge(then) || isNumber(then) || ['of', 'x', 'pack', 'each'].includes(then.text);
+  if (!isCounted || value > 24 || !Number.isInteger(value) || !units.CONTAINERS.has(text))
+    return null;
   // "Rozavel 10 Strip Of 15 Tablets" is one strip of a strength.
-  const singular = value > 1 && !tokens[at + 1].text.endsWith('s') && then?.text === 'of';
-  return singular && at > 0 ? null : amountOf('times', value, '', at, at);
+  const isSetOff = isPackField || isBreak(before) || (value === 1 && before?.term.kind === 'form');
+  const isStrength = !text.endsWith('s') && !isEdge(then) && !isSetOff;
+  return isStrength ? null : amountOf('times', value, '', at, at);
 }
 
-function readNumber(tokens, at, earlier) {
+function readNumber(tokens, at, earlier, isPackField) {
   const { value } = tokens[at];
   const before = tokens[at - 1]?.text;
   if (before === 'spf') return amountOf('spf', value, '', at - 1, at);
@@ -154,7 +156,7 @@ function readNumber(tokens, at, earlier) {
       readMeasure(tokens, at, earlier) ||
       readCount(tokens, at) ||
       readOther(tokens, at) ||
-      readContainers(tokens, at));
+      readContainers(tokens, at, isPackField));
   if (amount) return amount;
   if ((before === 'x' || before === '*') && earlier?.to === at - 2) {
     return amountOf('times', value, '', at - 1, at);
@@ -188,11 +190,11 @@ function frame(tokens, amount) {
 }
 
 /** Reads every number among `tokens`, and points the tokens that spell one at its amount. */
-export function readAmounts(tokens) {
+export function readAmounts(tokens, { isPackField = false } = {}) {
   const amounts = [];
   for (let at = 0; at < tokens.length; at++) {
     if (!isNumber(tokens[at])) continue;
-    const amount = readNumber(tokens, at, amounts.at(-1));
+    const amount = readNumber(tokens, at, amounts.at(-1), isPackField);
     frame(tokens, amount);
     for (let index = amount.from; index <= amount.to; index++) {
       // The "effervescent" of "20 effervescent tablets" still describes the product.

@@ -51,7 +51,7 @@ function compareLabels(a, b, shared) {
     return doubt(`variant: ${against(allOurs, allTheirs)}`);
   // After a name of its own or a herb, a nutrient or a use in brackets only explains that name.
   const isHerb = shared.some(({ group }) => group === 'ayurveda');
-  const hasOwnName = isHerb || a.isTradeName || shared.some(({ kind }) => kind === 'coined');
+  const hasOwnName = isHerb || shared.some(({ kind }) => kind === 'coined');
   const explains = ({ kind, group, word }) =>
     DESCRIBING.has(word) ||
     (isHerb && word === 'diabetic') ||
@@ -78,17 +78,22 @@ function compareDescriptions(a, b, shared) {
 function compareClaims(a, b, missing, shared) {
   const isMedicine = a.isMedicine && b.isMedicine && !shared.some(isStrong);
   const isStrict = isMedicine && !(a.isForSkin && b.isForSkin);
-  // Beside a kind of product that only one names, even a purpose may be the other's whole name.
-  const hasDescriptor = missing.flat().some(isActive);
+  // Beside the other's own word, even a purpose may be a whole name: "Energy" and "Sleep" tablets.
+  const isDose = Boolean(a.form.dose || b.form.dose);
+  const isTelling = (term) => !PURPOSES.has(term.word);
+  const isOpposed =
+    missing.every((terms) => terms.length > 0) &&
+    missing.flat().some((term) => isTelling(term) && (isDose || isActive(term)));
   const [ours, theirs] = missing.map((terms) =>
-    terms.filter(({ word }) => isStrict || hasDescriptor || !PURPOSES.has(word)),
+    terms.filter((term) => isStrict || isOpposed || isTelling(term)),
   );
   if (ours.length > 0 && theirs.length > 0) return doubt(`line: ${against(ours, theirs)}`);
   const alone = [...ours, ...theirs];
-  const isAnchored = shared.some(
-    ({ group, word }) => group !== 'audience' && !COMMONPLACES.has(word),
-  );
-  return alone.length > 0 && (!isAnchored || isStrict)
+  const isExplained = a.isTradeName && alone.every(isActive);
+  const isAnchored =
+    isExplained ||
+    shared.some(({ group, word }) => group !== 'audience' && !COMMONPLACES.has(word));
+  return alone.length > 0 && (!isAnchored || (isStrict && !isExplained))
     ? doubt(`only one says ${list(alone)}`)
     : null;
 }
@@ -96,7 +101,7 @@ function compareClaims(a, b, missing, shared) {
 /** What stands between the names of two listings of one brand: a finding, or null. */
 export function compareNames(a, b) {
   const shared = sharedBy(a, b);
-  const hasOwnName = shared.some((term) => term.kind === 'coined');
+  const hasOwnName = a.isTradeName || shared.some((term) => term.kind === 'coined');
   const isPlain = shared.some(({ word }) => PLAIN.has(word));
   const isNeeded = (term) =>
     isNaming(term) &&

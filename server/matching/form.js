@@ -1,4 +1,11 @@
-import { IMPLIED_FORMS, LOOSE_TEXTURES, ORAL_USES, SKIN_TEXTURES } from './vocabulary/forms.js';
+import {
+  ALSO_CALLED,
+  FILLINGS,
+  IMPLIED_FORMS,
+  LOOSE_TEXTURES,
+  ORAL_USES,
+  SKIN_TEXTURES,
+} from './vocabulary/forms.js';
 
 const isForm = (term) => term.kind === 'form';
 
@@ -51,7 +58,8 @@ export function readForm(tokens, packTerms, isCounted) {
 
 const isLooseFor = (a, b) => LOOSE_TEXTURES[a]?.has(b) || LOOSE_TEXTURES[b]?.has(a);
 const formsOf = ({ form }) => (form.dose ? [form.dose] : [...form.uses, ...form.textures]);
-const lacking = (words, other) => words.filter((word) => !other.words.includes(word));
+const says = ({ words }, word) => words.includes(word) || words.includes(ALSO_CALLED.get(word));
+const lacking = (words, other) => words.filter((word) => !says(other, word));
 
 function compareMissing(stated, silent) {
   const forms = formsOf(stated);
@@ -66,7 +74,8 @@ function compareMissing(stated, silent) {
       : 'doubt';
   }
   const hasName = silent.name.some((term) => term.kind === 'coined' || term.kind === 'claim');
-  return forms.every((word) => IMPLIED_FORMS.has(word)) || (hasName && !silent.isTradeName)
+  return forms.every((word) => IMPLIED_FORMS.has(word)) ||
+    (hasName && !silent.isTradeName && !stated.form.dose)
     ? 'agree'
     : 'doubt';
 }
@@ -92,7 +101,8 @@ export function compareForms(a, b) {
   if (theirs.length === 0) return compareMissing(a, b);
   if (a.form.dose || b.form.dose) {
     const other = a.form.dose ? b : a;
-    const isFilling = other.pack.size?.counted && other.form.textures[0] === 'oil';
+    const isFilling =
+      other.pack.size?.counted && !other.form.portion && FILLINGS.has(other.form.textures[0]);
     return a.form.dose === b.form.dose || isFilling ? 'agree' : 'conflict';
   }
   const [onlyOurs, onlyTheirs] = [lacking(a.form.uses, b), lacking(b.form.uses, a)];

@@ -4,7 +4,7 @@ import { MILLIGRAMS } from './vocabulary/units.js';
 
 const MOST_EXTRA_WORDS = 6;
 const MOST_FIGURES = 3;
-const DESCRIPTORS = new Set(['protein', 'unflavoured']);
+const OFTEN_UNSAID = new Set(['protein', 'unflavoured']);
 
 /** A sum over letters, so that neither the order of words nor the spaces between them count. */
 const weightOf = remember((word) => {
@@ -24,11 +24,11 @@ const isOwn = (term) =>
 /** One sum for the words that identify the name, and one with each word that may complete it. */
 function namesOf(parts) {
   const { name, spelt, labels, told, brandWords } = parts;
-  const hasOwnName = name.some(
-    (term, at) => term.kind === 'coined' && !brandWords.includes(spelt[at]),
-  );
+  const hasOwnName =
+    parts.isTradeName ||
+    name.some((term, at) => term.kind === 'coined' && !brandWords.includes(spelt[at]));
   const own = (term) => isOwn(term) || (term.group === 'flavour' && term.word !== 'unflavoured');
-  const broad = (term) => own(term) || (isStrong(term) && !DESCRIPTORS.has(term.word));
+  const broad = (term) => own(term) || (isStrong(term) && !OFTEN_UNSAID.has(term.word));
   const sums = [total([parts.brand, ...spelt])];
   // Further words of a brand look like a name of its own where the store gives no brand field.
   for (const identifies of hasOwnName ? [own, broad] : [broad]) {

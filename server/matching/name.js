@@ -98,7 +98,7 @@ function placeLater(clause, isFirst, isForSkin) {
     else if (label && (isFirst || picksTaste)) token.place = 'label';
     else if (isFirst && !lead && group === 'line' && !isPraise && !token.amount) {
       token.place = 'label';
-    } else token.place = isAside ? 'aside' : 'tail';
+    } else token.place = isAside || (isFirst && !lead && isActive(token.term)) ? 'aside' : 'tail';
   });
 }
 
@@ -125,10 +125,11 @@ export function placeWords(tokens, { isForSkin, needsName }) {
   interpret(tokens);
   let isNamed = false;
   let hasForm = false;
+  let hasActive = false;
   let later = 0;
   clausesOf(tokens).forEach((clause, index) => {
     const isHead = isNamed
-      ? isForSkin && !hasForm && later === 0 && continuesName(clause)
+      ? (isForSkin || !hasActive) && !hasForm && later === 0 && continuesName(clause)
       : (index === 0 && !clause.lead) || (needsName && clause.lead !== 'by');
     if (!isHead) {
       placeLater(clause, later === 0, isForSkin);
@@ -147,6 +148,7 @@ export function placeWords(tokens, { isForSkin, needsName }) {
         ? !isForSkin
         : namesSomething(token) || token.term.group === 'skin',
     );
+    hasActive ||= clause.tokens.some(({ term }) => isActive(term));
     hasForm ||= clause.tokens.some(isForm);
     if (end < clause.tokens.length) {
       placeLater({ lead: '', tokens: clause.tokens.slice(end) }, later++ === 0, isForSkin);

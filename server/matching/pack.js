@@ -67,7 +67,7 @@ function statedIn(amounts, tokens) {
 /** A store's separate pack field: its sizes, and the words beside them. */
 export const readPackField = remember((text) => {
   const tokens = joinPhrases(split(cleanText(text)));
-  const amounts = readAmounts(tokens);
+  const amounts = readAmounts(tokens, { isPackField: true });
   const lone = tokens.length === 1 && isNumber(tokens[0]) ? tokens[0].value : 0;
   return {
     ...statedIn(amounts, tokens),
@@ -103,11 +103,20 @@ function isPackCount(amount, amounts, tokens, field) {
   return isPlural ? isLikely || followsName : isLikely && followsName && amount.value % 10 === 0;
 }
 
+/** The first number of "Telma 40 CT, 15 Tablets" only looks like a count. */
+const isSuffixed = ({ from, to }, amounts, tokens) =>
+  /^(ct|n)$/.test(tokens[to].text) &&
+  tokens.slice(0, from).every((token) => token.term.kind !== 'form') &&
+  amounts.some((other) => other.type === 'count' && other.from > to);
+
 /** Decides the numbers whose meaning depends on the rest of the listing. */
 function settle(amounts, tokens, field) {
   for (const amount of amounts) {
-    if (amount.type !== 'count' || amount.firm || !amount.unit) continue;
-    if (!isPackCount(amount, amounts, tokens, field)) demote(tokens, amount);
+    if (amount.type !== 'count') continue;
+    const isCount = amount.firm
+      ? !isSuffixed(amount, amounts, tokens)
+      : !amount.unit || isPackCount(amount, amounts, tokens, field);
+    if (!isCount) demote(tokens, amount);
   }
   const counted = field.counts.length > 0 || amounts.some(({ type }) => type === 'count');
   const sized = counted || field.measures.length > 0 || amounts.some((a) => a.type === 'measure');

@@ -6,6 +6,8 @@ const LEAST_SHARE_OF_MRP = 0.12;
 const LEAST_SHARE_OF_OTHERS = 0.18;
 const MOST_TIMES_OTHERS = 1 / LEAST_SHARE_OF_OTHERS;
 
+const TIMES_IF_PAISE = [40, 250];
+
 function median(values) {
   const sorted = [...values].sort((a, b) => a - b);
   const middle = (sorted.length - 1) / 2;
@@ -26,5 +28,8 @@ export function isPlausiblePrice({ price, mrp, others = [] }) {
   const middle = median(known);
   // Where other stores ask about as much, it is the MRP that is wrong.
   if (!fitsMrp) return middle.some((other) => within(other, 0.5, 2));
+  // One low price cannot outvote a price that has its MRP, unless that looks like paise.
+  if (known.length === 1 && mrp > 0 && price > known[0])
+    return !within(known[0], ...TIMES_IF_PAISE);
   return middle.some((other) => within(other, LEAST_SHARE_OF_OTHERS, MOST_TIMES_OTHERS));
 }

@@ -11,16 +11,15 @@ import { cleanText, isWord, joinPhrases, split } from './tokens.js';
 import { TRADE_NAMES } from './vocabulary/brands.js';
 import { MEDICINE_FORMS } from './vocabulary/forms.js';
 import { SOLD_IN_ONE_STRENGTH, SOURCES } from './vocabulary/ingredients.js';
-import { setOf } from './vocabulary/list.js';
+import { entriesOf, setOf } from './vocabulary/list.js';
 
-const TRADE = setOf(TRADE_NAMES);
+const FORMULAS = new Map(entriesOf(TRADE_NAMES).map(([brand, ...formula]) => [brand, formula]));
 const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
 const RICH_IN = new Map(
   Object.entries(SOURCES).flatMap(([nutrient, list]) =>
     [...setOf(list)].map((source) => [source, nutrient]),
   ),
 );
-const NUTRIENTS = setOf('vitamins minerals medicines fitness protein');
 const TRUE_ANYWHERE = setOf('container skin grind');
 const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
 const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
@@ -29,7 +28,7 @@ const NONE = Object.freeze([]);
 /** Sorts the words into the name, its labels and traits, and everything that the title says. */
 function sortWords(tokens, brand, packTerms, isWhole) {
   const sorted = { name: [], spelt: [], labels: [], asides: [], traits: [], told: [], words: [] };
-  const isTradeName = TRADE.has(brand.id);
+  const formula = FORMULAS.get(brand.id) ?? NONE;
   const implied = RICH_IN.get(
     tokens.find(({ term, place }) => place === 'head' && RICH_IN.has(term.word))?.term.word,
   );
@@ -40,7 +39,7 @@ function sortWords(tokens, brand, packTerms, isWhole) {
     if (!sorted.words.includes(word)) sorted.words.push(word);
     if (kind === 'form') continue;
     const term = word === implied ? termOf(word, 'claim') : token.term;
-    const place = isWhole ? 'head' : isTradeName && NUTRIENTS.has(group) ? 'tail' : token.place;
+    const place = isWhole ? 'head' : formula.includes(word) ? 'tail' : token.place;
     if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
     if (kind === 'trait') {
       const isNamed = place === 'head' || place === 'label';
@@ -88,7 +87,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
   const amounts = readAmounts(tokens);
   const pack = readPack(amounts, tokens, packField);
   const forSkin = isForSkin(tokens);
-  const isTradeName = TRADE.has(brand.id);
+  const isTradeName = FORMULAS.has(brand.id);
   const isCosmetic =
     forSkin && tokens.some(({ term }) => term.group === 'use' || term.group === 'site');
   const isHouse = brand.isListed || tokens.find(isWord)?.term.kind !== 'form';

@@ -1,6 +1,7 @@
 import { decodeHTML } from 'entities';
 import { longestPhrase, lookUp, termOf } from './lexicon.js';
 import { misspelt } from './typos.js';
+import { STRENGTH_UNITS } from './vocabulary/units.js';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -85,7 +86,8 @@ export function joinPhrases(tokens, from = 0) {
     const token = tokens[index];
     const node = isWord(token) ? lookUp(token.text) : null;
     const phrase = node?.next && longestPhrase(node, tokens, index);
-    if (phrase && phrase.last > index) {
+    // The 5 of "Rabicip-B 5 mg" is a strength, not part of vitamin B5.
+    if (phrase && phrase.last > index && !STRENGTH_UNITS.has(tokens[phrase.last + 1]?.text)) {
       token.term = phrase.term;
       token.text = phrase.term.word;
       token.end = tokens[phrase.last].end;

@@ -49,6 +49,7 @@ export const SAME = [
   ['Dermia Rose Toner 100 ml (Buy 1 Get 1 Free)', 'Dermia Rose Toner 2 x 100ml'],
   ['Fizzo Lemon Powder (Pack of 30 x 5 gm)', 'Fizzo Powder Lemon Flavour, 30 Sachets'],
   ["Fizzo Vitamin C Effervescent Tablet 20's", 'Fizzo Vitamin C - 20 Effervescent Tablets'],
+  ['Dermia Nourising Aloe Lotion 100 ml', 'Dermia Nourishing Aloe Vera Lotion 100 ml'],
   ['Revital H for Men Multivitamin, 30 Capsules', "Revital H Men Capsule 30's"],
 ];
 
@@ -64,6 +65,10 @@ export const OTHER_PACK = [
 ];
 
 export const DIFFERENT = [
+  ['Vedika Farms, Organic Amla Powder 100 g', 'Vedika Farms, Organic Triphala Powder 100 g'],
+  ['Vedika (by Acme) Moringa - Bottle Of 60', 'Vedika (by Acme) Amla - Bottle Of 60'],
+  ['Dermia Coffee Face Scrub 75 g', 'Dermia Coffee Face Moisturizer 75 g'],
+  ['Nutto Peanut Butter with Omega-3 Crunchy 340g', 'Nutto Peanut Butter with Omega-3 Creamy 340g'],
   ['Nutrivia Vitamin C Tablets 60', 'Nutrivia Vitamin C Face Serum 30 ml'],
   ["Dolo 500 Tablet 15's", "Dolo 650 Tablet 15's"],
   ['Shelcal 500', 'Shelcal HD'],
@@ -97,6 +102,12 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  ["Gemcal-D3 Tablet 15's", "Gemcal Tablet 15's"],
+  ["Limcee Zinc Tablet 15's", "Limcee Tablet 15's"],
+  ['Dermia Men Face Wash, Deep Clean, 100 g', 'Dermia Men Face Wash for Oil Control, 100 g'],
+  ["Vedika Melto Energy Capsule 60's", "Vedika Melto Sleep Capsule 60's"],
+  ['Dermia Apple Cider Vinegar Face Wash 200 ml', 'Dermia Apple Cider Vinegar 200 ml'],
+  ["Nutrivia Multivitamin Gummies 60's", 'Nutrivia Multivitamin Immunity, Bottle Of 60'],
   ["Dolo Tablet 15's", "Dolo 650 Tablet 15's"],
   ["Crocin Tablet 15's", "Crocin Pain Relief Tablet 15's"],
   ['Dolo 650 Tablet', "Dolo 650 Tablet 15's"],

@@ -6,7 +6,7 @@ export const BRANDS = `
   optimum-nutrition=optimum muscleblaze=muscle-blaze healthkart=health-kart=hk-vitals=hkvitals
   muscletech=muscle-tech myprotein=my-protein bigmuscles=big-muscles ultimate-nutrition
   universal-nutrition as-it-is=asitis=as-it-is-nutrition fast-and-up=fast-up=fastandup=fast-n-up=fastup
-  gnc dymatize isopure avvatar nakpro oziva plix kapiva wellbeing-nutrition carbamide-forte
+  gnc=gnc-herbal-plus=gnc-pro-performance dymatize isopure avvatar nakpro oziva plix kapiva wellbeing-nutrition carbamide-forte
   himalayan-organics truebasics=true-basics now-foods natures-bounty=nature-bounty
   natures-velvet=nature-velvet natures-essence=nature-essence nature-made healthvit healthaid=health-aid
   healthyhey=healthy-hey pure-nutrition zenith-nutrition the-whole-truth=whole-truth yoga-bar=yogabar
@@ -39,13 +39,21 @@ export const BRANDS = `
   a-to-z tata-1-mg=tata-1mg apollo-pharmacy=apollo-life pharmeasy liveasy=liv-easy everherb netmeds
 `;
 
-/** Brands that stand for one formula, so that naming its ingredients adds nothing. */
+/**
+ * Brands that stand for one formula, each followed by the ingredients that a title may name without
+ * meaning another product.
+ */
 export const TRADE_NAMES = `
-  becosules zincovit revital supradyn limcee celin evion neurobion centrum becadexamin cobadex folvite
-  uprise calcirol depura arachitol seacod maxirich maxepa polybion nurokind methycobal beplex wellman
-  wellwoman shelcal calcimax ostocalcium gemcal cipcal calcimust dexorange livogen orofer autrin
-  tonoferon zinconia dolo crocin calpol pacimol electral enerzal glucon-d protinex threptin betadine
-  digene gelusil gaviscon eno volini moov omnigel boroline strepsils pudin-hara a-to-z
+  becosules=b-complex=vitamin-c cobadex=b-complex polybion=b-complex beplex=b-complex
+  neurobion=b-complex=vitamin-b12 nurokind=vitamin-b12 methycobal=vitamin-b12 folvite=folic
+  zincovit=zinc=grape-seed revital=ginseng supradyn centrum becadexamin maxirich a-to-z wellman wellwoman
+  limcee=vitamin-c celin=vitamin-c evion=vitamin-e uprise=vitamin-d calcirol=vitamin-d depura=vitamin-d
+  arachitol=vitamin-d seacod=cod-liver-oil=omega3 maxepa=fish-oil=omega3 zinconia=zinc
+  shelcal=calcium=vitamin-d calcimax=calcium ostocalcium=calcium gemcal=calcium cipcal=calcium=vitamin-d
+  dexorange=iron livogen=iron=folic orofer=iron autrin=iron tonoferon=iron
+  dolo=paracetamol crocin=paracetamol calpol=paracetamol pacimol=paracetamol betadine=povidone
+  electral enerzal glucon-d=glucose protinex threptin digene gelusil gaviscon eno pudin-hara
+  naturolax softovac cremaffin duphalac=lactulose volini moov omnigel boroline strepsils
 `;
 
 /** Short names that mean the brand only as a title's first word, or beside the full name. */

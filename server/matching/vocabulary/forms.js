@@ -42,6 +42,9 @@ export const LOOSE_TEXTURES = {
 /** Stores often leave these out, as the name implies them. */
 export const IMPLIED_FORMS = setOf('tablet capsule powder granules paste liquid tonic syrup');
 
+/** Sold by the piece, these are inside a tablet or a capsule: "Fish Oil, 60 pcs". */
+export const FILLINGS = setOf('oil tonic');
+
 export const FLUIDS = setOf(`
   lotion oil syrup suspension expectorant drops solution liquid tonic juice spray roll-on liniment
   dilution tincture cleanser body-wash hand-wash toner serum shampoo mist mouthwash sanitizer
@@ -65,3 +68,9 @@ export const MEDICINE_FORMS = setOf(`
   tablet capsule injection inhaler rotacap respule suppository syrup suspension expectorant drops
   ointment solution
 `);
+
+/** A form, and the one that a title may give in its place. */
+export const ALSO_CALLED = new Map([
+  ['toner', 'mist'],
+  ['spray', 'mist'],
+]);

@@ -91,12 +91,12 @@ export const SOLD_IN_ONE_STRENGTH = `
 /** Blends, whose parts a title may list without naming another product, and those parts. */
 export const BLENDS = `
   multivitamin protein whey gainer fish-oil cod-liver-oil omega3 omega369 dha epa chyawanprash
-  pre-workout electrolyte probiotic enzyme zma bcaa eaa apple-cider-vinegar
+  pre-workout electrolyte probiotic enzyme zma bcaa eaa
 `;
 
 /** Kinds of product that one store names beside a product's own name and another leaves out. */
 export const DESCRIPTORS = `
-  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors vati
+  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
 `;
 
 /** Powders that are unflavoured unless the title says otherwise. */
