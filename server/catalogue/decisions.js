@@ -8,6 +8,8 @@ export const isConflict = (verdict) => verdict === 'different' || verdict === 'o
 /** A store may give an old id to another product; a decision must not follow the id there. */
 function stillDescribes(decision, listing) {
   if (!decision.title || !listing.title) return true;
+  // A held price is recorded with its title alone.
+  if (decision.title === listing.title && !decision.brand && !decision.pack) return true;
   return !isConflict(compareListings(readListing(decision), readListing(listing)).verdict);
 }
 

@@ -25,8 +25,16 @@ const toKey = (text) => crc32(text) | 0;
 /** Finds the product that was made from this very listing. */
 export const ownKey = (storeId, text) => toKey(wordingOf(storeId, text));
 
-/** Finds the products that a listing may be. */
-export const matchKeys = (parts) => blockingKeys(parts).map(toKey);
+/**
+ * Finds the products that a listing may be. The last key is its numbers together with the matcher's
+ * first key, which stays selective even where one line has hundreds of packs.
+ */
+export function matchKeys(parts, { title, pack }) {
+  const keys = blockingKeys(parts);
+  const numbers = `${title} ${pack ?? ''}`.match(/\d+/g)?.sort();
+  const named = keys.find((key) => !/^\d+$/.test(key));
+  return [...keys, `${named} ${numbers}`].map(toKey);
+}
 
 function derive({ product, source, apart }, parts, ingredients = ingredientsOfLine(product)) {
   const { name, packSize, brand } = product;
@@ -35,7 +43,7 @@ function derive({ product, source, apart }, parts, ingredients = ingredientsOfLi
   return {
     words,
     otherWords: withWords(' ', others),
-    keys: [ownKey(source.storeId, source), ...(apart ? [] : matchKeys(parts))],
+    keys: [ownKey(source.storeId, source), ...(apart ? [] : matchKeys(parts, source))],
   };
 }
 

@@ -31,7 +31,7 @@ export function createGrouping({ shelf, decisions }) {
   const ownerOf = (code) => resolve(barcodes.get(code)?.entry ?? shelf.barcodeOwner(code));
 
   function weighCandidates(listing, parts, own, unlinked) {
-    const keys = matchKeys(parts);
+    const keys = matchKeys(parts, listing);
     const owners = listing.barcodes.map(ownerOf).filter(Boolean);
     const candidates = new Set([...owners, ...shelf.candidates(keys), ...fresh.candidates(keys)]);
     const weighed = { same: [], unsure: [] };
@@ -121,7 +121,12 @@ export function createGrouping({ shelf, decisions }) {
 
     /** The one product that a barcode list's name describes, if there is exactly one. */
     entryNamed(text) {
-      const { same } = weighCandidates({ barcodes: [] }, readListing(text), undefined, new Set());
+      const { same } = weighCandidates(
+        { ...text, barcodes: [] },
+        readListing(text),
+        undefined,
+        new Set(),
+      );
       return same.length === 1 ? same[0].entry : undefined;
     },
 

@@ -61,7 +61,7 @@ export async function openCatalogue({ db }) {
       const entry = shelf.find(product.id);
       if (!entry) return [];
       return shelf
-        .candidates(matchKeys(shelf.partsOf(entry)))
+        .candidates(matchKeys(shelf.partsOf(entry), entry.source))
         .filter((other) => other !== entry && entriesCompare(shelf, entry, other) === 'other_pack')
         .slice(0, MAX_OTHER_PACKS)
         .map((other) => other.product)

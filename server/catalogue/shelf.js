@@ -4,7 +4,7 @@ import { ownKey } from './entries.js';
 import { wordingOf } from './text.js';
 
 // Bounds the work for one listing when thousands of products are worded almost alike.
-const MAX_CANDIDATES_A_KEY = 150;
+const MAX_CANDIDATES_A_KEY = 60;
 
 /**
  * Entries in memory, by id, key and barcode. An entry's `rank` is its place in order of arrival,

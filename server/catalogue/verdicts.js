@@ -20,6 +20,6 @@ export const entriesCompare = (shelf, a, b) =>
 /** A product that the listing matches as well as it does `entry`, though the two conflict. */
 export const rivalOf = (shelf, parts, entry) =>
   shelf
-    .candidates(matchKeys(parts))
+    .candidates(matchKeys(parts, entry.source))
     .filter((other) => other !== entry && compareWithEntry(shelf, parts, other).verdict === 'same')
     .find((other) => isConflict(entriesCompare(shelf, entry, other)));

@@ -7,6 +7,12 @@ const COLUMNS = {
   title: names('title product_title product_name item_name name product item medicine_name'),
   brand: names('brand brand_name vendor manufacturer'),
   pack: names('pack pack_size pack_size_label packing net_quantity size'),
+  flavour: names('flavour flavor'),
+  variant: names('variant variant_name'),
+  strength: names('strength'),
+  multipack: names('multipack'),
+  bundle: names('is_bundle'),
+  attributes: names('param'),
   salePrice: names(`
     sale_price selling_price offer_price discounted_price discount_price discounted_selling_price
     special_price`),

@@ -179,3 +179,16 @@ test('words and keys stored by another version are worked out again', async (t) 
   assert.equal(newProducts, 0);
   assert.deepEqual(await shop.db('products').where({ matcher: 'old' }), []);
 });
+
+test('a line with hundreds of packs still matches across stores', async (t) => {
+  const shop = await openShop(t);
+  const packs = (word) =>
+    feed(
+      ...Array.from({ length: 200 }, (_, n) => `${n},Zorvita Zinc 50 mg ${n + 100} ${word},200`),
+    );
+  const { newProducts } = await shop.load({
+    'apollo.csv': packs('Tablets'),
+    'zepto.csv': packs('Tabs'),
+  });
+  assert.equal(newProducts, 200);
+});

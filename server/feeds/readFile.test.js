@@ -153,3 +153,19 @@ test('a file with no usable row or an unclear header is unusable', async () => {
   await assert.rejects(readFeed(['title,ean,our cost', 'Dolo,884912129741,3']), /no header row/);
   await assert.rejects(readFeed(['title,price,Price', 'Dolo 650,3,4']), /two columns/);
 });
+
+test('columns that tell variants and multipacks apart become part of the listing', async () => {
+  const { rows } = await readFeed([
+    'title,price,flavour,multipack,is_bundle,param',
+    'Zorvita Whey 1 kg,2000,Mango,2,,',
+    'Zorvita Whey Mango 1 kg (Pack of 2),2000,Mango,2,no,',
+    'Zorvita Whey 1 kg,2000,,1,yes,',
+    'Zorvita Whey,2000,,,,Flavour:Mango|Origin:India|Weight:1 kg',
+  ]);
+  assert.deepEqual(pick(rows, 'title', 'pack'), [
+    ['Zorvita Whey 1 kg Mango (Pack of 2)', null],
+    ['Zorvita Whey Mango 1 kg (Pack of 2)', null],
+    ['Zorvita Whey 1 kg Combo', null],
+    ['Zorvita Whey Mango', '1 kg'],
+  ]);
+});

@@ -3,11 +3,19 @@ import { formatRupees, toRupees } from '../../rules/money.js';
 import { plainText, wordingOf } from '../catalogue/text.js';
 import { classifyListing } from '../matching/index.js';
 import { readMoment } from './dates.js';
+import { readText } from './listingText.js';
 import { quote, refuse } from './refusal.js';
 import { storeNamed } from './storeNames.js';
 import * as values from './values.js';
 
-const FIELD_LIMITS = { title: 1000, url: 2048, imageUrl: 2048, categoryHint: 2048, pins: 64_000 };
+const FIELD_LIMITS = {
+  title: 1000,
+  url: 2048,
+  imageUrl: 2048,
+  categoryHint: 2048,
+  attributes: 8192,
+  pins: 64_000,
+};
 const FIELD_LIMIT = 200;
 const DELIVERY_UNITS = {
   deliveryMinutes: 'min',
@@ -26,12 +34,6 @@ export function cellsOf(fields, columns) {
     if (text.includes('\uFFFD')) refuse('not UTF-8', `${quote(text)}; save the file as UTF-8`);
     return plainText(text);
   };
-}
-
-function readText(cell) {
-  const optional = (field) => (values.isBlank(cell(field)) ? null : cell(field));
-  if (!/\p{L}/u.test(optional('title') ?? '')) refuse('no title');
-  return { title: cell('title'), brand: optional('brand'), pack: optional('pack') };
 }
 
 function readStore(text, { givenStore, fileStore }) {
