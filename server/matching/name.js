@@ -87,7 +87,8 @@ function placeLater(clause, isFirst, isForSkin) {
   const isShort = isLabel(tokens);
   const label = isShort && !lead;
   const isPure = label && !tokens.some(({ term }) => isStrong(term) || term.kind === 'claim');
-  const isAside = isShort && (!lead || (isListed && !LISTING_CONNECTORS.has(lead)));
+  const isBrief = isShort || tokens.filter(isMeaningful).length <= 2;
+  const isAside = isBrief && (!lead || (isListed && !LISTING_CONNECTORS.has(lead)));
   const isFlavoured = tokens.some(({ term }) => term.group === 'flavour');
   tokens.forEach((token, at) => {
     const { group, word } = token.term;

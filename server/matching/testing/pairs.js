@@ -102,6 +102,10 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  [
+    'Sun Lotion - For All Skin Types, Morning Nectar ¦ Dermia ¦ 50 ml',
+    'Sun Lotion - For All Skin Types, Aloe Vera ¦ Dermia ¦ 50 ml',
+  ],
   ["Gemcal-D3 Tablet 15's", "Gemcal Tablet 15's"],
   ["Limcee Zinc Tablet 15's", "Limcee Tablet 15's"],
   ['Dermia Men Face Wash, Deep Clean, 100 g', 'Dermia Men Face Wash for Oil Control, 100 g'],

@@ -30,6 +30,7 @@ export const DEVICES = `
   cotton-balls cotton-pads applicator electric rechargeable acupressure dispenser
   first-aid-kit first-aid-box tape hot-and-cold-pack ice-bag lumbar knee-support
   ankle-support
+  orthopaedic orthopedic wrist-support elbow-support
 `;
 
 export const COSMETICS = `
