@@ -20,7 +20,7 @@ function append(items, more) {
  */
 export function useProductPages(fetchPage, pin) {
   const [cursor, setCursor] = useState(() => startOf(fetchPage));
-  const [list, setList] = useState({ items: NO_ITEMS });
+  const [list, setList] = useState({ items: NO_ITEMS, loadNumber: 0 });
   if (cursor.fetchPage !== fetchPage) setCursor(startOf(fetchPage));
 
   const { loading, failure, retry } = useRequest(
@@ -33,6 +33,7 @@ export function useProductPages(fetchPage, pin) {
           ...reply,
           items: append(page === 1 ? [] : last.items, reply.items),
           fetchPage: cursor.fetchPage,
+          loadNumber: last.loadNumber + (page === 1 ? 1 : 0),
         }));
       },
       [cursor],
@@ -54,6 +55,8 @@ export function useProductPages(fetchPage, pin) {
   return {
     // Another query's rows may stand in while this one loads, but not once it has failed.
     ...useArrivingPrices(failure && !isCurrent ? NO_ITEMS : list.items, pin),
+    /** Goes up each time the list starts again from its first page. */
+    loadNumber: list.loadNumber,
     loading,
     loadingMore: loading && cursor.page > 1,
     discovering,

@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { watchNetwork } from '../state/networkStore';
-import { loadAllStores } from '../state/persistedStore';
+import { followOtherTabs, loadAllStores } from '../state/persistedStore';
 
 SplashScreen.preventAutoHideAsync().catch(() => {});
 
@@ -17,8 +17,9 @@ export function useStartUp() {
       setReady(true);
       SplashScreen.hide();
     });
-    return watchNetwork();
   }, []);
+  useEffect(watchNetwork, []);
+  useEffect(followOtherTabs, []);
 
   return ready;
 }

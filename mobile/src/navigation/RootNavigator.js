@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { APP_NAME } from '../config/wording';
 import CategoryScreen from '../screens/home/CategoryScreen';
@@ -12,8 +13,8 @@ import { colors } from '../styles';
 import { linking } from './linking';
 import TabNavigator from './TabNavigator';
 
-// Already on for phones. On the web it takes hidden tabs out of the keyboard's reach.
-enableScreens();
+// Phones have this on already. On the web it takes hidden tabs out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createStackNavigator();
 

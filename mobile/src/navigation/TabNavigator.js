@@ -33,7 +33,7 @@ const TabNavigator = () => {
           ...typography.small,
           fontFamily: 'System',
           fontWeight: '500',
-          marginHorizontal: -4,
+          maxWidth: '130%',
         },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopColor: colors.hairline },

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { showError } from '../services/toast';
@@ -82,6 +83,15 @@ export function createPersistedStore(
 
 /** Reads every store from storage. It never rejects: what cannot be read starts empty. */
 export const loadAllStores = () => Promise.all(stores.map((store) => store.persist.rehydrate()));
+
+/** Keeps a browser's tabs in step, so that one does not overwrite what another has saved. */
+export function followOtherTabs() {
+  if (Platform.OS !== 'web') return undefined;
+  const handleChange = ({ key }) =>
+    stores.find((store) => store.persist.getOptions().name === key)?.persist.rehydrate();
+  window.addEventListener('storage', handleChange);
+  return () => window.removeEventListener('storage', handleChange);
+}
 
 /** Empties every store, in memory and in storage. With no PIN left, PIN entry opens by itself. */
 export async function resetAllStores() {

@@ -2,4 +2,10 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The stack navigator still uses InteractionManager, and React Native says so once a test file.
+const { warn } = globalThis.console;
+globalThis.console.warn = (message, ...more) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...more);
+};
+
 beforeEach(() => jest.clearAllMocks());

@@ -26,10 +26,7 @@ export function listPriceText(item, now) {
 
 export const showsSamplePrice = (item) => item.sample && item.lowestPrice != null;
 
-/** False once prices that arrived after the list was sorted have left it out of order. */
-export function isSortedByPrice(items) {
-  const prices = items.map((item) =>
-    item.lowestPrice == null || item.lowestPriceStale ? Infinity : item.lowestPrice,
-  );
-  return prices.every((price, index) => index === 0 || prices[index - 1] <= price);
-}
+const standing = (item) => (item.lowestPrice == null ? 2 : Number(Boolean(item.lowestPriceStale)));
+
+/** Current prices, then old ones, then none, as the server sorts a category. */
+export const byLowestPrice = (a, b) => standing(a) - standing(b) || a.lowestPrice - b.lowestPrice;

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedProducts from '../../components/PagedProducts';
 import { useProductPages } from '../../hooks/useProductPages';
+import { useSteadyPriceOrder } from '../../hooks/useSteadyPriceOrder';
 import { fetchCategoryPage } from '../../services/catalogue';
 import { colors, space } from '../../styles';
-import { isSortedByPrice } from '../../utils/listPrice';
 
 const CategoryProducts = ({ categoryId, sort, pin, onSortAgain }) => {
   const navigation = useNavigation();
@@ -18,20 +18,7 @@ const CategoryProducts = ({ categoryId, sort, pin, onSortAgain }) => {
     ),
     pin,
   );
-
-  // Prices that arrive late leave the list out of order. It sorts itself again once, if the shopper
-  // has not yet touched it; after that, rows keep their places until the shopper asks.
-  const outOfOrder = sort === 'price' && !isSortedByPrice(list.items);
-  const allPriced = !list.items.some((item) => item.pricePending);
-  const mayMove = useRef(true);
-  const keepStill = () => {
-    mayMove.current = false;
-  };
-  useEffect(() => {
-    if (!outOfOrder || !allPriced || !mayMove.current) return;
-    keepStill();
-    list.refresh();
-  });
+  const { items, outOfOrder, hold } = useSteadyPriceOrder(list, sort === 'price');
 
   const empty = (
     <EmptyState
@@ -47,11 +34,11 @@ const CategoryProducts = ({ categoryId, sort, pin, onSortAgain }) => {
   return (
     <>
       <PagedProducts
-        list={list}
+        list={{ ...list, items }}
         empty={empty}
-        onTouchStart={keepStill}
-        onPointerDown={keepStill}
-        onScroll={keepStill}
+        onTouchStart={hold}
+        onPointerDown={hold}
+        onScroll={hold}
       />
       {outOfOrder && !list.loading && (
         <View style={styles.foot}>

@@ -34,7 +34,7 @@ const HomeScreen = ({ navigation }) => {
   );
 
   return (
-    <Screen title="Compare prices" actions={<PinChip />} belowHeader={searchBar} scroll={false}>
+    <Screen title="Compare" actions={<PinChip />} belowHeader={searchBar} scroll={false}>
       <ProductGrid
         products={productsOf(saved)}
         ListHeaderComponent={

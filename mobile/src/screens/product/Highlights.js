@@ -7,15 +7,16 @@ import { etaText, speedCostText } from '../../utils/offerText';
 import { capitalise } from '../../utils/text';
 import Highlight from './Highlight';
 
-function describeFastest({ offers, cheapest, fastest, loading }) {
+function describeFastest({ offers, cheapest, fastest, loading, partial }) {
   if (!fastest) return { note: loading ? null : 'No store quoted a delivery time' };
   const estimateIsSooner = offers.some(
     (offer) =>
       isBuyable(offer) && offer.etaSource === 'typical' && offer.etaMinutes < fastest.etaMinutes,
   );
+  const settledTitle = estimateIsSooner ? 'Fastest quoted' : 'Fastest';
   return {
     offer: fastest,
-    title: estimateIsSooner ? 'Fastest quoted' : 'Fastest',
+    title: partial ? 'Fastest so far' : settledTitle,
     line:
       fastest === cheapest
         ? `No extra cost, ${fastest.etaLabel}`
@@ -32,7 +33,7 @@ const Highlights = ({ view, onInspect }) => {
   return (
     <Card testID="highlights" flush style={!largeText && styles.sideBySide}>
       <Highlight
-        title="Cheapest"
+        title={view.partial && cheapest ? 'Cheapest so far' : 'Cheapest'}
         tone="good"
         icon="pricetag"
         offer={cheapest}

@@ -52,7 +52,7 @@ const OfferControls = ({ view, choice, onChoose, onRefresh }) => (
 );
 
 const styles = StyleSheet.create({
-  controls: { marginTop: -space.xs, marginBottom: -space.lg },
+  controls: { marginTop: -space.xs, marginBottom: -space.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', zIndex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
   statusText: { flex: 1, paddingVertical: space.md },

@@ -78,7 +78,7 @@ const OfferList = ({ view, rows, choice, onChoose, onRefresh, ...offerActions })
 };
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
+  list: { gap: space.md },
 });
 
 export default OfferList;

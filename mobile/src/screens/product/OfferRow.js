@@ -67,7 +67,7 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
 const styles = StyleSheet.create({
   card: { gap: space.sm, padding: space.md },
   // Badges sit astride the card's top edge.
-  badged: { marginTop: space.sm },
+  badged: { marginTop: space.xs },
   soldOut: { backgroundColor: colors.page },
   badges: {
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { colors, space } from '../../styles';
 import { hasFailed } from '../../utils/storeReasons';
-import { countOf } from '../../utils/text';
+import { countOf, joinFacts } from '../../utils/text';
 import OtherStoreRow from './OtherStoreRow';
 
 /** The stores with no offer: folded away below the offers, and open when there is none. */
@@ -16,22 +16,24 @@ const OtherStores = ({ view, onRetry }) => {
 
   if (others.length === 0 || (loading && partial)) return null;
   const open = chosen ?? offers.length === 0;
-  const failures = others.filter(hasFailed).length;
+  const failed = others.filter(hasFailed).length;
+  const failures = failed > 0 && `${failed} didn't answer`;
   const title = `${countOf(others.length, 'store')} without a price`;
 
   return (
     <Card flush>
       <Touchable
-        label={title}
+        label={joinFacts(title, failures)}
+
         aria-expanded={open}
         onPress={() => setChosen(!open)}
         style={styles.fold}
       >
         <View style={styles.words}>
           <AppText strong>{title}</AppText>
-          {failures > 0 && (
+          {failures && (
             <AppText variant="caption" color={colors.warning}>
-              {`${failures} didn't answer`}
+              {failures}
             </AppText>
           )}
         </View>

@@ -8,8 +8,8 @@ import { colors, radius, space } from '../../styles';
 import { unitPriceText } from '../../utils/offerText';
 import { joinFacts } from '../../utils/text';
 
-function priceText({ price, unitPrice, old }) {
-  if (price === null) return 'No price yet';
+function priceText({ price, unitPrice, old }, current) {
+  if (price === null) return current ? 'This pack' : 'See prices';
   return joinFacts(unitPriceText(unitPrice) ?? formatRupees(price), old && 'old price');
 }
 
@@ -17,42 +17,37 @@ function priceText({ price, unitPrice, old }) {
 const PackChips = ({ packs }) => {
   const openProduct = useOpenProduct({ replace: true });
 
-  return (
-    <Shelf>
-      {packs.map((pack, index) => {
-        const current = index === 0;
-        const size = pack.product.packSize || 'Other pack';
-        return (
-          <Touchable
-            key={pack.product.id}
-            testID="pack"
-            label={joinFacts(
-              size,
-              priceText(pack),
-              pack.bestValue && 'Best value',
-              current && 'Shown now',
-            )}
-            onPress={() => !current && openProduct(pack.product)}
-            style={[styles.chip, current && styles.current]}
-          >
-            <AppText variant="caption" strong color={current ? colors.accentPressed : colors.text}>
-              {size}
+  const renderPack = (pack, index) => {
+    const current = index === 0;
+    const size = pack.product.packSize || 'Other pack';
+    const verdict = pack.bestValue && 'Best value';
+    const price = priceText(pack, current);
+    return (
+      <Touchable
+        key={pack.product.id}
+        testID="pack"
+        label={joinFacts(size, verdict, price, current && 'Shown now')}
+        onPress={() => !current && openProduct(pack.product)}
+        style={[styles.chip, current && styles.current]}
+      >
+        <View style={styles.size}>
+          <AppText variant="caption" strong color={current ? colors.accentPressed : colors.text}>
+            {size}
+          </AppText>
+          {verdict && (
+            <AppText variant="small" strong color={colors.good}>
+              {verdict}
             </AppText>
-            <View style={styles.price}>
-              <AppText variant="small" color={colors.secondaryOnTint}>
-                {priceText(pack)}
-              </AppText>
-              {pack.bestValue && (
-                <AppText variant="small" strong color={colors.good}>
-                  Best value
-                </AppText>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
-    </Shelf>
-  );
+          )}
+        </View>
+        <AppText variant="small" color={colors.secondaryOnTint}>
+          {price}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  return <Shelf>{packs.map(renderPack)}</Shelf>;
 };
 
 const styles = StyleSheet.create({
@@ -67,7 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   current: { borderColor: colors.accent, backgroundColor: colors.accentTint },
-  price: { flexDirection: 'row', gap: space.xs },
+  size: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
 });
 
 export default PackChips;

@@ -21,13 +21,11 @@ const ProductSummary = ({ product }) => {
           <AppText variant={tablet ? 'title' : 'section'} heading={1}>
             {name}
           </AppText>
-          <AppText variant="caption" color={colors.secondary}>
-            {joinFacts(
-              packSize,
-              servings && countOf(servings, 'serving'),
-              brand,
-              categoryName(categoryId),
-            )}
+          <AppText variant="caption">
+            {joinFacts(packSize, servings && countOf(servings, 'serving'))}
+          </AppText>
+          <AppText variant="small" color={colors.secondary}>
+            {joinFacts(brand, categoryName(categoryId))}
           </AppText>
         </View>
       </View>
