@@ -32,9 +32,7 @@ const ProductRow = ({ product, now, onOpen, style }) => {
     >
       <ProductImage product={product} />
       <View style={styles.words}>
-        <AppText strong numberOfLines={3}>
-          {product.name}
-        </AppText>
+        <AppText strong>{product.name}</AppText>
         <AppText variant="caption" color={colors.secondary}>
           {facts}
         </AppText>

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { failureOf } from '../services/api';
 import { streamOffers } from '../services/offers';
 import { findCached, useOfferCacheStore } from '../state/offerCacheStore';
@@ -44,7 +44,7 @@ export function useComparison(productId, pin, now) {
             answers: mergeAnswers(last.answers, answers),
             count: answers.length,
           }));
-        onAnswers([]);
+        setHeard((last) => (last.count > 0 ? { ...last, count: 0 } : last));
         return compare({ productId, pin, signal, onAnswers });
       },
       [productId, pin],
@@ -60,8 +60,13 @@ export function useComparison(productId, pin, now) {
   const silent = loading && heard.count === 0;
   const slow = useDebounced(silent, SLOW_MS, false) && silent;
 
+  const answers = useMemo(
+    () => (isRefusal(failure) ? [] : mergeAnswers(cached?.answers ?? [], heard.answers)),
+    [failure, cached, heard.answers],
+  );
+
   return {
-    answers: isRefusal(failure) ? [] : mergeAnswers(cached?.answers ?? [], heard.answers),
+    answers,
     answered: heard.count,
     loading,
     failure,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import Toast from 'react-native-toast-message';
 import { VITAMIN_C, VITAMIN_D, offerFor } from '../testing/fixedData';
 import { freshInstall, press, renderApp } from '../testing/renderApp';
@@ -52,7 +52,7 @@ describe('version 1 of the storage format', () => {
     standIn.setOffline(true);
     await renderApp();
     await press(/^Acme Vitamin C/);
-    await act(async () => {});
+
     expect(await screen.findByText(/Prices may be outdated/)).toBeTruthy();
     expect(screen.getByLabelText('Go to store: Apollo Pharmacy')).toBeTruthy();
   });

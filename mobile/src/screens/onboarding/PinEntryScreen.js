@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import MaskInput from 'react-native-mask-input';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -24,6 +25,12 @@ const PinEntryScreen = ({ navigation, route }) => {
     setPlace(place);
     if (isChange) navigation.goBack();
   });
+
+  // On a small phone the keypad would hide the disclaimer, which is the next step.
+  const showDisclaimer = Boolean(form.place) && !isChange;
+  useEffect(() => {
+    if (showDisclaimer) Keyboard.dismiss();
+  }, [showDisclaimer]);
 
   const hint = isChange
     ? `Prices are now for ${currentPin}.`

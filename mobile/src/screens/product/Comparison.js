@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import PinChip from '../../components/PinChip';
 import SampleNotice from '../../components/SampleNotice';
@@ -32,13 +32,24 @@ const Comparison = ({ product, pin, now, comparison, onRefresh }) => {
   const otherPacks = useArrivingPrices(product.otherPacks, pin).items;
 
   const [shown, touchHandlers] = useStillUnderFinger({ ...comparison, product, otherPacks, now });
-  const view = { ...shown, ...summarise(shown, shown.now) };
+  const summary = useMemo(
+    () =>
+      summarise(
+        { answers: shown.answers, product: shown.product, loading: shown.loading },
+        shown.now,
+      ),
+    [shown.answers, shown.product, shown.loading, shown.now],
+  );
+  const view = { ...shown, ...summary };
   const rows = arrange(view.offers, choice);
 
-  const offerActions = {
-    onGo: (offer) => goToStore(offer, pin),
-    onInspect: (offer) => setInspected(offer.storeId),
-  };
+  const offerActions = useMemo(
+    () => ({
+      onGo: (offer) => goToStore(offer, pin),
+      onInspect: (offer) => setInspected(offer.storeId),
+    }),
+    [pin],
+  );
 
   return (
     <Screen

@@ -15,7 +15,7 @@ import OfferRow from './OfferRow';
 import Placeholder from './Placeholder';
 
 function nothingFastText(next) {
-  const none = `No store delivers this within ${FAST_MINUTES} min.`;
+  const none = `None of these offers arrives within ${FAST_MINUTES} min.`;
   if (!next) return none;
   const offer = `${storeName(next.storeId)}, ${etaText(next)}, at ${formatRupees(next.price)}`;
   return `${none} Next fastest: ${offer}.`;

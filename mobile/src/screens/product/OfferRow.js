@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isBuyable, isFast } from '../../../../rules/offers.js';
 import { storeName } from '../../../../rules/stores.js';
@@ -83,4 +84,4 @@ const styles = StyleSheet.create({
   facts: { flex: 1 },
 });
 
-export default OfferRow;
+export default memo(OfferRow);

@@ -171,6 +171,7 @@ describe('on a phone', () => {
     Linking.openURL.mockRejectedValueOnce(new Error('No activity'));
     await openProduct();
     await press('Go to store: Blinkit');
+    await pass(0);
     expect(await screen.findByText(/Couldn't open the store/)).toBeTruthy();
   });
 

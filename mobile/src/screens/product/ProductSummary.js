@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   notes: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: space.xs,
     alignItems: 'center',
     justifyContent: 'space-between',
     marginBottom: -space.md,
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    maxWidth: '100%',
+    flexShrink: 1,
     paddingVertical: space.sm,
   },
 });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import * as Linking from 'expo-linking';
 import { AppState } from 'react-native';
@@ -67,7 +67,7 @@ it('does not call a product unknown just because the phone is offline', async ()
   await read('884912129741');
   await screen.findByText("You're offline");
   act(() => standIn.setOffline(false));
-  await press('Try again');
+  await act(async () => fireEvent.press(screen.getByLabelText('Try again')));
   expect(await screen.findByRole('heading', { name: VITAMIN_C.name })).toBeTruthy();
 });
 
