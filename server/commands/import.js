@@ -53,7 +53,9 @@ export async function run(paths, { store, allowShrink }, context) {
     say(`Barcode lists: ${barcodes.attached} with a product, ${barcodes.named} with a name only`);
   }
   const taken = counted(sum(files.map(({ rows }) => rows.length)), 'row');
-  say(`In all: ${taken} taken, ${sum(files.map(refusedIn))} refused, ${newProducts} new products`);
+  say(
+    `In all: ${taken} taken, ${sum(files.map(refusedIn))} refused, ${counted(newProducts, 'new product')}`,
+  );
   if (feeds.some(({ held, unsure }) => held + unsure > 0)) {
     say('Run "review" to see the held prices and unsure matches.');
   }

@@ -17,7 +17,8 @@ import { peekAt } from './files.js';
 import { groupOffers, nameBarcodes } from './groupOffers.js';
 import { readFeedFile } from './readFile.js';
 
-export const MAX_ROWS = 500_000;
+// Rows are grouped in memory: this many peak at about 1.4 GB.
+const MAX_ROWS = 300_000;
 const PARTS_KEPT = 20_000;
 
 async function readFiles(files, { maxRows, ...options }) {

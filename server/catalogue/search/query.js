@@ -19,13 +19,18 @@ const isCorrectable = (word) => isLetters(word) && word.length >= CORRECTED_FROM
 // A lone letter is a vitamin's name before it is the start of a word.
 const asTyped = (word) => ({ word, prefix: isLetters(word) && word.length > 1, corrections: [] });
 
-/** "muscle blaze" as one word, and "wheyprotein" as two. */
-function* respaced(words, spelling) {
+/** "zinco vit" as one word. It works on the text as typed, before "vit" has become "vitamin". */
+function* joined(text, spelling) {
+  for (const { index, 1: first, 2: second } of text.matchAll(/\b([a-z]+) (?=([a-z]+))/gi)) {
+    if (spelling.completions((first + second).toLowerCase()).length === 0) continue;
+    const space = index + first.length;
+    yield wordsOf(text.slice(0, space) + text.slice(space + 1));
+  }
+}
+
+/** "wheyprotein" as two. */
+function* split(words, spelling) {
   for (const [at, word] of words.entries()) {
-    const next = words[at + 1];
-    if (next && isLetters(word + next) && spelling.completions(word + next).length > 0) {
-      yield words.toSpliced(at, 2, word + next);
-    }
     if (!isLetters(word) || spelling.has(word)) continue;
     for (let cut = word.length - 1; cut >= 2; cut--) {
       const halves = [word.slice(0, cut), word.slice(cut)];
@@ -43,9 +48,9 @@ function* correctedReadings(terms, spelling) {
         : term,
     );
 
-  yield corrected(isUnknown, spelling.near);
   const words = terms.map(({ word }) => word);
-  for (const others of respaced(words, spelling)) yield others.map(asTyped);
+  yield corrected(isUnknown, spelling.near);
+  for (const others of split(words, spelling)) yield others.map(asTyped);
   // A slip can make another real word. One at a time, so that the others hold it in place.
   for (const word of words.filter(spelling.has)) {
     yield corrected((other) => other === word || isUnknown(other), spelling.near);
@@ -63,8 +68,9 @@ function* correctedReadings(terms, spelling) {
  * Readings of what a shopper typed, as `{ terms, guessed }`, from the most literal to the most
  * forgiving. The first that finds anything is the answer.
  */
-export function* readingsOf(text, spelling) {
-  const typed = [...new Set(wordsOf(text.slice(0, QUERY_MAX_LENGTH)))].slice(0, MAX_TERMS);
+export function* readingsOf(query, spelling) {
+  const text = query.slice(0, QUERY_MAX_LENGTH);
+  const typed = [...new Set(wordsOf(text))].slice(0, MAX_TERMS);
   if (typed.length === 0) return;
   yield { terms: typed.map(asTyped) };
 
@@ -75,5 +81,6 @@ export function* readingsOf(text, spelling) {
   if (terms.length > 1 && isLetters(last.word)) {
     yield { terms: terms.with(-1, { ...last, prefix: true }), guessed: true };
   }
+  for (const words of joined(text, spelling)) yield { terms: words.map(asTyped) };
   for (const guess of correctedReadings(terms, spelling)) yield { terms: guess, guessed: true };
 }

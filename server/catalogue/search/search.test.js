@@ -34,6 +34,7 @@ test('search', async (t) => {
       'zorvita ashvag': /^Zorvita Ash/,
       'ozrvita b12': /^Zorvita Vitamin B12/,
       'zor vita b12': /^Zorvita Vitamin B12/,
+      'zinco vit': /^Zincovit/,
       quelmorazinc: /^Quelmora Zinc/,
       kuelmora: /^Quelmora/,
       quelmurra: /^Quelmora/,
