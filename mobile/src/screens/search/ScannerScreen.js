@@ -25,28 +25,24 @@ const ScannerScreen = ({ navigation }) => {
     onPress: () => navigation.popTo('Tabs', { screen: 'Search', params: { q: scan.name ?? '' } }),
   };
 
+  const cameraProblems = {
+    denied: {
+      title: 'Camera access is off',
+      message: 'Scanning needs the camera to read a barcode. No picture is kept or sent.',
+      action: { title: 'Open settings', onPress: handleOpenSettings },
+    },
+    broken: {
+      title: "Couldn't start the scanner",
+      message: 'Close any other app that is using the camera, and check your connection.',
+      action: { title: 'Try again', onPress: camera.retry },
+    },
+  };
+
   const renderObstacle = () => {
     if (camera.status === 'starting') return <Spinner label="Starting the camera" />;
-    if (camera.status === 'denied') {
+    if (camera.status !== 'ready') {
       return (
-        <EmptyState
-          icon="camera-outline"
-          title="Camera access is off"
-          message="Scanning needs the camera to read a barcode. No picture is kept or sent."
-          action={{ title: 'Open settings', onPress: handleOpenSettings }}
-        >
-          <Button variant="plain" {...searchByName} />
-        </EmptyState>
-      );
-    }
-    if (camera.status === 'broken') {
-      return (
-        <EmptyState
-          icon="camera-outline"
-          title="Couldn't start the scanner"
-          message="Close any other app that is using the camera, and check your connection."
-          action={{ title: 'Try again', onPress: camera.retry }}
-        >
+        <EmptyState icon="camera-outline" {...cameraProblems[camera.status]}>
           <Button variant="plain" {...searchByName} />
         </EmptyState>
       );
