@@ -58,6 +58,9 @@ function migrate(db, schema) {
     if (isPostgres(db)) {
       await trx.raw('select pg_advisory_xact_lock(?)', [MIGRATION_LOCK]);
       if (schema) await trx.schema.createSchemaIfNotExists(schema);
+    } else {
+      // Begin with a write: SQLite waits for another writer only if nothing has been read yet.
+      await trx.raw('pragma user_version = 1');
     }
     await trx.migrate.latest({ directory: MIGRATIONS });
   });

@@ -15,7 +15,7 @@ export function createLull() {
   async function untilQuiet() {
     const giveUpAt = performance.now() + LONGEST_WAIT_MS;
     await nextTurn();
-    for (let seen = 0; seen !== callers && performance.now() < giveUpAt; ) {
+    for (let seen = 0; seen !== callers && performance.now() < giveUpAt;) {
       seen = callers;
       await nextTurn();
     }

@@ -59,13 +59,6 @@ function batchedUpsert(db, table, key) {
   return (row) => writer.load(row);
 }
 
-/** Drops what a store said of a product, once the operator has overruled the match. */
-export async function forgetAnswers(db, storeId, productId) {
-  for (const table of ['live_answers', 'listing_refs']) {
-    await db(table).where({ store_id: storeId, product_id: productId }).delete();
-  }
-}
-
 /**
  * What the stores have told us, in the database.
  *
