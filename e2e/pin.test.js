@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertAccessible } from './support/accessibility.js';
-import { describeApp, enterPin, see } from './support/app.js';
+import { SMALL_PHONE, describeApp, enterPin, eventually, see } from './support/app.js';
 import { DOLO, button, changePin, comparisonDone } from './support/shopper.js';
 
 describeApp('PIN entry and addresses', {}, (app) => {
@@ -28,6 +28,39 @@ describeApp('PIN entry and addresses', {}, (app) => {
 
     await page.reload();
     await see(page, '560001', { exact: true });
+  });
+
+  it('keeps the checkbox still while the hint gives way to a place or an error', async (t) => {
+    const { page, context } = await app.open(t, { viewport: SMALL_PHONE, pin: null });
+    const held = [];
+    await page.route('**/pins/*', (route) => held.push(route));
+    const field = page.getByLabel('Delivery PIN code');
+    const understand = page.getByRole('checkbox', { name: 'I understand' });
+    const gap = async () => (await understand.boundingBox()).y - (await field.boundingBox()).y;
+    const atFirst = await gap();
+
+    for (const [pin, answer, message] of [
+      ['560001', (route) => route.continue(), 'Bengaluru, Karnataka'],
+      ['744101', (route) => route.continue(), 'Andaman'],
+      ['999999', (route) => route.continue(), "We don't have prices for this PIN"],
+      ['400001', (route) => route.abort(), "Couldn't reach the server"],
+    ]) {
+      await field.fill(pin);
+      await eventually(() => assert.equal(held.length, 1));
+      await understand.scrollIntoViewIfNeeded();
+      const whileWaiting = await understand.boundingBox();
+      await answer(held.pop());
+      await see(page, message);
+      assert.deepEqual(await understand.boundingBox(), whileWaiting, message);
+      assert.equal(await gap(), atFirst, message);
+    }
+
+    await context.setOffline(true);
+    await see(page, "You're offline");
+    assert.equal(await gap(), atFirst);
+    await field.fill('0');
+    await see(page, 'does not start with 0');
+    assert.equal(await gap(), atFirst);
   });
 
   it('keeps the old PIN when the new one is unserviceable', async (t) => {

@@ -3,8 +3,11 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, radius, sizes, space, typography } from '../styles';
 import AppText from './AppText';
 
-/** A labelled input with its error, or else its hint, below. `Input` may be a masked input. */
-const TextField = ({ label, error, hint, Input = TextInput, style, onBlur, ...props }) => {
+/**
+ * A labelled input with its error, or else its hint, below; `note` is drawn there instead of either.
+ * `Input` may be a masked input.
+ */
+const TextField = ({ label, error, hint, note, Input = TextInput, style, onBlur, ...props }) => {
   const [focused, setFocused] = useState(false);
 
   const handleBlur = (event) => {
@@ -32,7 +35,8 @@ const TextField = ({ label, error, hint, Input = TextInput, style, onBlur, ...pr
         ]}
         {...props}
       />
-      {Boolean(error || hint) && (
+      {note}
+      {!note && Boolean(error || hint) && (
         <AppText
           variant="caption"
           role={error ? 'alert' : undefined}

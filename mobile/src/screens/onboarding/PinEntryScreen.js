@@ -1,8 +1,7 @@
-import { useEffect } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import MaskInput from 'react-native-mask-input';
+import { isPin } from '../../../../rules/pin.js';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Checkbox from '../../components/Checkbox';
@@ -13,6 +12,7 @@ import { PIN_LENGTH, usePinForm } from '../../hooks/usePinForm';
 import { feelSuccess } from '../../services/haptics';
 import { useProfileStore } from '../../state/profileStore';
 import { colors, space, typography } from '../../styles';
+import PinStatus from './PinStatus';
 import Welcome from './Welcome';
 
 const PIN_MASK = Array(PIN_LENGTH).fill(/\d/);
@@ -27,10 +27,10 @@ const PinEntryScreen = ({ navigation, route }) => {
   });
 
   // On a small phone the keypad would hide the disclaimer, which is the next step.
-  const showDisclaimer = Boolean(form.place) && !isChange;
-  useEffect(() => {
-    if (showDisclaimer) Keyboard.dismiss();
-  }, [showDisclaimer]);
+  const handleType = (text) => {
+    form.changePin(text);
+    if (!isChange && isPin(text)) Keyboard.dismiss();
+  };
 
   const hint = isChange
     ? `Prices are now for ${currentPin}.`
@@ -58,20 +58,15 @@ const PinEntryScreen = ({ navigation, route }) => {
         // Room for a pasted "560 001"; the mask keeps its digits.
         maxLength={2 * PIN_LENGTH}
         value={form.pin}
-        onChangeText={form.changePin}
+        onChangeText={handleType}
         onSubmitEditing={form.submit}
         inputMode="numeric"
         autoComplete="postal-code"
         autoFocus={isChange}
         error={form.error}
-        hint={hint}
+        note={<PinStatus error={form.error} place={form.place} hint={hint} />}
         style={styles.pin}
       />
-      {form.place && (
-        <Banner tone="good" icon="location">
-          {form.place.city}, {form.place.state}
-        </Banner>
-      )}
       {!isChange && (
         <Card style={styles.disclaimer}>
           <AppText variant="caption" color={colors.secondaryOnTint}>
