@@ -1,8 +1,8 @@
-import { readListing } from '../matching/index.js';
+import { containerOf, readListing } from '../matching/index.js';
 import { entryFromListing, entryToRow, matchKeys } from './entries.js';
 import { furtherWords, withWords } from './search/words.js';
 import { createShelf } from './shelf.js';
-import { compareWithEntry, entriesCompare } from './verdicts.js';
+import { compareWithEntry, countNewDetails, detailsApart, entriesCompare } from './verdicts.js';
 
 const MAX_DOUBTS = 3;
 const AMBIGUOUS = 'it matches more than one product';
@@ -21,6 +21,8 @@ export function createGrouping({ shelf, decisions }) {
   const merges = new Map();
   const barcodes = new Map();
   const otherWords = new Map();
+  // For each product, the parts of the listings that joined it and said more than it does.
+  const members = new Map();
 
   /** Follows this draft's merges as well as the catalogue's. */
   function resolve(entry) {
@@ -40,7 +42,7 @@ export function createGrouping({ shelf, decisions }) {
       const codes = owners.includes(entry)
         ? listing.barcodes.filter((code) => ownerOf(code) === entry)
         : [];
-      const { verdict, reason } = compareWithEntry(shelf, parts, entry, codes);
+      const { verdict, reason } = compareWithEntry(shelf, parts, entry, codes, members.get(entry));
       if (unlinked.has(entry)) weighed.overruled ||= verdict === 'same';
       else weighed[verdict]?.push({ entry, reason, byBarcode: codes.length > 0 });
     }
@@ -60,8 +62,19 @@ export function createGrouping({ shelf, decisions }) {
       entries.slice(index + 1).every((b) => entriesCompare(shelf, a, b) === 'same'),
     );
 
+  /**
+   * Those of `entries` that state the same details as the one nearest to the listing. A refill that
+   * has a product of its own must not be merged back into the plain product that took the jar.
+   */
+  function nearest(entries, parts) {
+    if (entries.length === 1) return entries;
+    const distance = (entry, from = parts) => detailsApart(shelf.partsOf(entry), from);
+    const [first] = entries.toSorted((a, b) => distance(a) - distance(b) || a.rank - b.rank);
+    return entries.filter((entry) => distance(entry, shelf.partsOf(first)) === 0);
+  }
+
   /** The one product among those that a listing matches, merging any that are duplicates. */
-  function choose(matches, own) {
+  function choose(matches, parts, own) {
     const entries = matches.map(({ entry }) => entry);
     const byText = (entry) => !own || entriesCompare(shelf, own, entry) === 'same';
     if (!areOneProduct(entries)) {
@@ -70,9 +83,9 @@ export function createGrouping({ shelf, decisions }) {
     }
     // A listing's own product outlives a barcode match, which says nothing about its other members.
     if (!entries.every(byText)) return undefined;
-    const group = own && !own.apart ? [...entries, own] : entries;
+    const group = nearest(own && !own.apart ? [...entries, own] : entries, parts);
     const [survivor] = group.sort((a, b) => a.rank - b.rank);
-    for (const entry of [...entries, own]) {
+    for (const entry of [...group, own]) {
       if (entry && entry !== survivor) merges.set(entry, survivor);
     }
     return survivor;
@@ -86,10 +99,18 @@ export function createGrouping({ shelf, decisions }) {
   }
 
   /** Lets shoppers find a product by the title that any of its stores gives it. */
-  function learnWords(entry, { title }) {
+  function learnWords(entry, texts) {
     const known = otherWords.get(entry) ?? entry.otherWords;
-    const grown = withWords(known, furtherWords(entry.words, [title]));
+    const grown = withWords(known, furtherWords(entry.words, texts));
     if (grown !== known) otherWords.set(entry, grown);
+  }
+
+  function join(entry, listing, parts) {
+    learnWords(entry, [containerOf(parts) ?? '', listing.title]);
+    const known = members.get(entry) ?? [];
+    if (countNewDetails(parts, [shelf.partsOf(entry), ...known]) > 0) {
+      members.set(entry, [...known, parts]);
+    }
   }
 
   function findEntry(storeId, listing) {
@@ -101,7 +122,9 @@ export function createGrouping({ shelf, decisions }) {
     const own = made && resolve(made) === made ? made : undefined;
     const { same, unsure, overruled } = weighCandidates(listing, parts, own, unlinked);
     const matches = same.length > 1 ? withoutOutcasts(same) : same;
-    const chosen = matches.length > 0 && choose(matches, unlinked.has(own) ? undefined : own);
+    const chosen =
+      matches.length > 0 && choose(matches, parts, unlinked.has(own) ? undefined : own);
+    if (chosen && chosen !== made) join(chosen, listing, parts);
     if (chosen) return { entry: chosen, doubts: [], joined: chosen !== made };
 
     const reasonOf = ({ reason }) => (matches.length > 1 ? AMBIGUOUS : reason);
@@ -137,7 +160,6 @@ export function createGrouping({ shelf, decisions }) {
      */
     place(storeId, listing) {
       const placement = findEntry(storeId, listing);
-      if (placement.joined) learnWords(placement.entry, listing);
       for (const code of placement.entry ? listing.barcodes : []) {
         if (!ownerOf(code)) barcodes.set(code, { entry: placement.entry, storeId, id: listing.id });
       }

@@ -45,10 +45,11 @@ export function compareTraits(a, b) {
 }
 
 /** Whom it is for, wherever the title says so. */
+export const audiencesOf = ({ name, labels, told }) =>
+  inGroup([...name, ...labels, ...told], 'audience');
+
 export function compareAudiences(a, b) {
-  const [ours, theirs] = [a, b].map(({ name, labels, told }) =>
-    inGroup([...name, ...labels, ...told], 'audience'),
-  );
+  const [ours, theirs] = [audiencesOf(a), audiencesOf(b)];
   if (ours.length > 0 && theirs.length > 0) {
     const agree = ours.some(
       (term) => isIn(term, theirs) || (isYoung(term) && theirs.some(isYoung)),
