@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { isPlausiblePrice } from '../matching/index.js';
 import { chunks } from './batches.js';
 
@@ -40,68 +39,52 @@ function usualPrices(rows) {
 }
 
 /**
- * These products' rows, as `{ shown, held }`. Whether a price is plausible is worked out at each
- * reading, so it does not depend on which store's feed came first.
+ * These products' rows, each with the `others` prices and whether it is `held` for being implausible
+ * beside them. That is worked out at each reading, so it does not depend on which feed came first.
  */
 async function vettedRows(db, productIds, columns) {
   const rows = await currentFeedRows(db)
     .whereIn('product_id', productIds)
-    .select('product_id', 'store_id', 'price', 'mrp', 'linked', ...columns);
+    .select('product_id', 'store_id', 'listing_id', 'price', 'mrp', 'linked', ...columns);
   const usual = usualPrices(rows);
-  const vetted = { shown: [], held: [] };
   for (const row of rows) {
-    const others = [];
+    row.others = [];
     for (const [storeId, price] of usual.get(row.product_id)) {
-      if (storeId !== row.store_id) others.push(price);
+      if (storeId !== row.store_id) row.others.push(price);
     }
-    const trusted = row.linked || isPlausiblePrice({ price: row.price, mrp: row.mrp, others });
-    if (trusted) vetted.shown.push(row);
-    else vetted.held.push({ ...row, others });
+    row.held = !row.linked && !isPlausiblePrice(row);
   }
-  return vetted;
+  return rows;
 }
 
-const OFFER_COLUMNS = ['listing_id', 'title', 'url', 'fee', 'delivery_text'];
 const PRICE_COLUMNS = ['in_stock', 'pins', 'fetched_at'];
+const OFFER_COLUMNS = [...PRICE_COLUMNS, 'title', 'url', 'fee', 'delivery_text'];
 
-const priceOf = (row) => ({
-  productId: row.product_id,
-  storeId: row.store_id,
-  price: row.price,
-  fetchedAt: row.fetched_at,
-  pins: readPins(row.pins),
-});
-
-export async function readFeedRows(db, productIds) {
-  if (productIds.length === 0) return [];
-  const { shown } = await vettedRows(db, productIds, [...OFFER_COLUMNS, ...PRICE_COLUMNS]);
-  return shown.map((row) => ({
-    ...priceOf(row),
+/** With `pricesOnly`, the title, link, fee and delivery time are left out. */
+export async function readFeedRows(db, productIds, { pricesOnly } = {}) {
+  const rows = await vettedRows(db, productIds, pricesOnly ? PRICE_COLUMNS : OFFER_COLUMNS);
+  return rows.map((row) => ({
+    productId: row.product_id,
+    storeId: row.store_id,
     listingId: row.listing_id,
-    title: row.title,
+    price: row.price,
     mrp: row.mrp,
+    held: row.held,
     inStock: row.in_stock === 1,
+    pins: readPins(row.pins),
+    fetchedAt: row.fetched_at,
+    title: row.title,
     url: row.url,
     fee: row.fee,
     deliveryText: row.delivery_text,
   }));
 }
 
-export async function* readFeedPrices(db, products) {
-  for (const batch of chunks(products, PRODUCTS_A_BATCH)) {
-    const ids = batch.map(({ id }) => id);
-    const { shown } = await vettedRows(db, ids, PRICE_COLUMNS);
-    const prices = shown.filter((row) => row.in_stock).map(priceOf);
-    if (prices.length > 0) yield prices;
-    await letOthersRun();
-  }
-}
-
 /** The stored rows of these products whose price is implausible, each with the `others` prices. */
 export async function* readHeldRows(db, productIds) {
-  const columns = ['feed_id', 'position', 'listing_id', 'title', 'brand', 'pack', 'url'];
+  const columns = ['feed_id', 'position', 'title', 'brand', 'pack', 'url'];
   for (const batch of chunks(productIds, PRODUCTS_A_BATCH)) {
-    yield* (await vettedRows(db, batch, columns)).held;
+    yield* (await vettedRows(db, batch, columns)).filter((row) => row.held);
   }
 }
 

@@ -2,7 +2,7 @@ import { normaliseBarcode } from '../../rules/barcode.js';
 import { describeListing } from '../matching/index.js';
 import { createCategoryLists } from './categories.js';
 import { matchKeys } from './entries.js';
-import { readFedStores, readFeedPrices, readFeedRows } from './feedRows.js';
+import { readFedStores, readFeedRows } from './feedRows.js';
 import { createGrouping } from './grouping.js';
 import { createLiveMatching } from './live.js';
 import { openMirror } from './mirror.js';
@@ -32,7 +32,6 @@ export async function openCatalogue({ db }) {
     },
   });
   const { shelf } = mirror;
-  const inCategory = (categoryId) => categories.products(categoryId, shelf.isMerged);
 
   return {
     ...createLiveMatching(mirror),
@@ -45,7 +44,7 @@ export async function openCatalogue({ db }) {
     sync: mirror.sync,
 
     get: (id) => shelf.find(id)?.product,
-    inCategory,
+    inCategory: (categoryId) => categories.products(categoryId, shelf.isMerged),
     search: (text, page) => index.search(shelf, text, page),
 
     byBarcode(typed) {
@@ -68,8 +67,7 @@ export async function openCatalogue({ db }) {
         .sort((a, b) => amountOf(a) - amountOf(b));
     },
 
-    feedRows: (productIds) => readFeedRows(db, productIds),
-    feedPrices: (categoryId) => readFeedPrices(db, inCategory(categoryId)),
+    feedRows: (productIds, options) => readFeedRows(db, productIds, options),
     fedStores: () => readFedStores(db),
 
     async close() {

@@ -81,6 +81,20 @@ test('an old row stands below current ones, with its true age', async (t) => {
   assert.equal(offers[1].fetchedAt, captured);
 });
 
+test("a feed's implausible price is unconfirmed, and no list shows it", async (t) => {
+  const server = await serverWithFeed(t, [
+    'store,title,price,mrp',
+    `apollo,${TITLE},2.10,34`,
+    `netmeds,${TITLE},2.05,34`,
+    `netmeds,${TITLE},31,34`,
+  ]);
+  const { offers, statuses } = await server.compare(DOLO, '560001');
+  assert.deepEqual(columns(offers, 'storeId', 'price'), [['netmeds', 31]]);
+  assert.equal(statuses.apollo, 'unconfirmed');
+  const { items } = await server.get(`/products/prices?ids=${DOLO}&pin=560001`);
+  assert.equal(items[0].lowestPrice, 31);
+});
+
 test("links stay on the store's own hosts, with the operator's tag and fee", async (t) => {
   const env = { APOLLO_AFFILIATE_QUERY: 'ref=ours', APOLLO_DELIVERY_FEE: '49' };
   const lines = [

@@ -45,6 +45,7 @@ function feedRowFor(rows, pin, reaches, now) {
       (a, b) =>
         isStale(a, now) - isStale(b, now) ||
         closeness(b, pin, reaches) - closeness(a, pin, reaches) ||
+        a.held - b.held ||
         age(a) - age(b) ||
         b.inStock - a.inStock ||
         a.price - b.price,
@@ -59,7 +60,7 @@ export const findingOf = (store, record) =>
 export const notServed = (store, estimated) => ({ store, status: 'not_served', estimated });
 
 function fromFeed({ store, reaches }, rows, row, isFed) {
-  if (row) return findingOf(store, row);
+  if (row) return row.held ? { store, status: 'unconfirmed' } : findingOf(store, row);
   if (!isFed) return { store, status: 'link_only' };
   return reaches && rows.length === 0 ? { store, status: 'not_listed' } : notServed(store, true);
 }
@@ -82,7 +83,7 @@ export function recall(standing, known, { pin, fedStores, now }) {
   if (isReusable(answer, now)) {
     return { settled: true, finding: findingOf(store, answer), answer };
   }
-  const last = row && !(answer?.fetchedAt > row.fetchedAt) ? row : answer;
+  const last = row && !row.held && !(answer?.fetchedAt > row.fetchedAt) ? row : answer;
   const fallback = last && findingOf(store, last);
   return { settled: decided, finding: fallback?.record ? fallback : { store, status: 'failed' } };
 }

@@ -32,14 +32,14 @@ export async function createStored(parts) {
     revision = seen;
   }
 
-  async function load(products, view) {
+  async function load(products, view, options) {
     const ids = products.map((product) => product.id);
     const known = new Map(ids.map((id) => [id, { answers: [], feed: [] }]));
     if (ids.length === 0) return known;
     const anyConnected = view.standings.some(({ store }) => store.connected);
     const [answers, feed] = await Promise.all([
       anyConnected ? memory.answers(ids, view.areas) : [],
-      catalogue.feedRows(ids),
+      catalogue.feedRows(ids, options),
     ]);
     for (const answer of answers) known.get(answer.productId).answers.push(answer);
     for (const row of feed) known.get(row.productId)?.feed.push(row);
@@ -64,7 +64,7 @@ export async function createStored(parts) {
    * given a current answer, and the PINs and prefixes that its feed rows name.
    */
   async function lowestPrices(products, view) {
-    const known = await load(products, view);
+    const known = await load(products, view, { pricesOnly: true });
     const now = Date.now();
     return products.map((product) => {
       const own = known.get(product.id);

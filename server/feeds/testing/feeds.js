@@ -63,7 +63,7 @@ export async function openShop(t) {
 
     /** A product's feed offers as sorted "store paise" texts. */
     async offers(productId) {
-      const rows = await catalogue.feedRows([productId]);
+      const rows = (await catalogue.feedRows([productId])).filter((row) => !row.held);
       return rows.map(({ storeId, price }) => `${storeId} ${price}`).sort();
     },
 
