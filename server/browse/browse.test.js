@@ -94,6 +94,31 @@ test('a submitted search adds what the stores list, and a keystroke does not', a
   assert.equal(new Set(described).size, found.length);
 });
 
+test('a discovered product takes its place in a category that was already sorted', async (t) => {
+  const server = await testServer(t, { market: await testMarket(t) });
+  async function medicines() {
+    const items = [];
+    for (let page = 1, more = true; more; page++) {
+      const reply = await server.get(`/products?category=medicines&pin=560001&page=${page}`);
+      items.push(...reply.items);
+      more = reply.hasMore;
+    }
+    return items;
+  }
+  assert.equal((await medicines()).length, MEDICINES.length);
+
+  const { items } = await settled(server, '/products/search?q=dolopar&pin=560001&submit=1');
+  const found = items.find((item) => /dolopar/i.test(item.name) && item.lowestPrice > 0);
+  await eventually(async () => {
+    const listed = await medicines();
+    const prices = listed.map((item) => item.lowestPrice ?? Infinity);
+    const isSorted = prices.every((price, index) => price >= (prices[index - 1] ?? 0));
+    return (
+      isSorted && ids(listed).includes(found.id) && new Set(ids(listed)).size === listed.length
+    );
+  });
+});
+
 test('heavy browsing leaves the budget for a comparison', async (t) => {
   const budgets = STORES.map(({ id }) => [`${id.toUpperCase()}_BUDGET`, '1,10,3']);
   const env = Object.fromEntries(budgets);

@@ -13,12 +13,14 @@ const sortKey = (lowest) => (lowest ? lowest.price + (lowest.stale ? STALE_OFFSE
 
 const byPriceThenName = (a, b) => a.key - b.key || a.rank - b.rank;
 
+const ranksOf = (products) => new Map(products.map((product, rank) => [product.id, rank]));
+
 /**
  * Keeps categories sorted by lowest price: fresh prices, then old ones, then none.
  *
  * Pricing a whole category takes too long for a request. So it is done once for national prices,
  * and a place's order is that one with the few locally priced products moved. Both are then kept
- * current by moving only the products that were answered for, or whose price aged, since.
+ * current by moving only the products that were discovered or answered for, or whose price aged.
  */
 export function createPriceOrder({ catalogue, offers }) {
   const orders = new LRUCache({ maxSize: KEPT_ROWS, max: 500 });
@@ -40,10 +42,9 @@ export function createPriceOrder({ catalogue, offers }) {
   const earliestChange = (entries) =>
     entries.reduce((soonest, entry) => Math.min(soonest, entry.holdsUntil), Infinity);
 
-  async function build(categoryId, view) {
+  async function build(products, view) {
     const asOf = Date.now();
-    const products = catalogue.inCategory(categoryId);
-    const ranks = new Map(products.map((product, rank) => [product.id, rank]));
+    const ranks = ranksOf(products);
     const idsByPrefix = new Map();
     const entries = await priceEntries(products, ranks, view, ({ product, feedPins }) => {
       for (const prefix of feedPins) {
@@ -67,6 +68,16 @@ export function createPriceOrder({ catalogue, offers }) {
     return { ...order, entries, changesAt: earliestChange(entries) };
   }
 
+  /** The order over a category that has gained products. */
+  function grown(order, products, view) {
+    const ranks = ranksOf(products);
+    const entries = order.entries
+      .map((entry) => ({ ...entry, rank: ranks.get(entry.product.id) }))
+      .filter((entry) => entry.rank !== undefined);
+    const added = products.map(({ id }) => id).filter((id) => !order.ranks.has(id));
+    return moved({ ...order, products, ranks, entries }, added, view);
+  }
+
   async function updated(order, view) {
     const asOf = Date.now();
     const answered = await offers.productsAnsweredSince(view.areas, order.asOf - CLOCK_SLACK_MS);
@@ -84,12 +95,17 @@ export function createPriceOrder({ catalogue, offers }) {
     return moved(national, [...answered, ...fed], view);
   }
 
+  async function following(previous, categoryId, view) {
+    const order = await previous;
+    const products = catalogue.inCategory(categoryId);
+    if (order?.products === products) return updated(order, view);
+    if (view.place) return localised(categoryId, view);
+    return order ? updated(await grown(order, products, view), view) : build(products, view);
+  }
+
   function current(categoryId, view) {
     const key = `${catalogue.revision}|${categoryId}|${viewKey(view)}`;
-    const previous = orders.get(key);
-    let next;
-    if (previous) next = previous.then((order) => updated(order, view));
-    else next = view.place ? localised(categoryId, view) : build(categoryId, view);
+    const next = following(orders.get(key), categoryId, view);
     orders.set(key, next, { size: catalogue.inCategory(categoryId).length + 1 });
     next.catch(() => orders.delete(key));
     return next;

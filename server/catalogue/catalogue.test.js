@@ -52,7 +52,7 @@ test('adopting makes each product once, and other servers see it after a sync', 
   const { revision, size } = other;
   await other.sync();
   assert.deepEqual(other.get(first[1].product.id), first[1].product);
-  assert.deepEqual([other.size, other.revision > revision], [size + 1, true]);
+  assert.deepEqual([other.size, other.revision], [size + 1, revision]);
 });
 
 test('judging learns barcodes and records unsure listings for review', async (t) => {

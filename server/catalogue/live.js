@@ -96,10 +96,9 @@ export function createLiveMatching(mirror) {
     }
     const draft = grouping.draft();
     if (draftSize(draft) > 0) {
-      await commitChange(db, draft, {
-        minor: draft.products.length + draft.product_merges.length === 0,
-      });
-      await (draft.product_merges.length > 0 ? settleFeedRows(mirror) : mirror.sync());
+      const merges = draft.product_merges.length > 0;
+      await commitChange(db, draft, { minor: !merges });
+      await (merges ? settleFeedRows(mirror) : mirror.sync());
     }
     return placed.map(({ listing, id }) => ({ listing, product: shelf.find(id).product }));
   }

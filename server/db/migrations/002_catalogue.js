@@ -27,7 +27,7 @@ export async function up(db) {
     table.text('state').notNullable().index();
     table.integer('revision').unique();
     table.integer('size').notNullable();
-    // It adds only barcodes or search words, so prices that a server has cached still hold.
+    // It moves no feed row or listing, so prices that a server has cached still hold.
     table.integer('minor').notNullable();
     table.bigint('touched_at').notNullable();
   });
