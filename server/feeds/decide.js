@@ -5,6 +5,7 @@ import { openMirror } from '../catalogue/mirror.js';
 import { settleFeedRows } from '../catalogue/settle.js';
 import { plainText, wordingOf } from '../catalogue/text.js';
 import { OperatorError } from '../errors.js';
+import { forgetAnswers, liveAnswers } from '../offers/memory.js';
 import { quote } from './refusal.js';
 
 const TEXT = ['title', 'brand', 'pack'];
@@ -16,7 +17,7 @@ async function findListing(db, storeId, name) {
     () => ofStore(currentFeedRows(db)).distinct('listing_id', ...TEXT),
     () => ofStore(db('live_reviews')).distinct('listing_id', ...TEXT),
     // An answer's title alone does not describe its listing, and may not be kept for long.
-    () => ofStore(db('live_answers')).distinct('listing_id'),
+    () => ofStore(liveAnswers(db)).distinct('listing_id'),
   ];
   for (const column of ['listing_id', 'url', 'title']) {
     for (const [index, source] of sources.entries()) {
@@ -60,20 +61,6 @@ async function barcodeMoves({ db, shelf }, storeId, listing, entry, linked) {
     .map((code) => barcodeRow(code, { productId, storeId, listingId: listing.id }));
 }
 
-/** Drops what the store last said live, so that the next comparison asks it again. */
-async function forgetLiveAnswers(trx, storeId, listing, product) {
-  const answered = await trx('live_answers')
-    .where({ store_id: storeId, listing_id: listing.id })
-    .distinct()
-    .pluck('product_id');
-  for (const table of ['live_answers', 'listing_refs']) {
-    await trx(table)
-      .where({ store_id: storeId })
-      .whereIn('product_id', [product.id, ...answered])
-      .delete();
-  }
-}
-
 /** Records that a store's listing is (`linked`) or is not a product. Gives `{ listing, product }`. */
 export async function decide(db, { storeId, listingName, productId, linked }) {
   const listing = await findListing(db, storeId, plainText(listingName));
@@ -98,7 +85,7 @@ export async function decide(db, { storeId, listingName, productId, linked }) {
     barcodes: await barcodeMoves(mirror, storeId, listing, entry, linked),
   };
   await commitChange(db, draft, {
-    alongside: (trx) => forgetLiveAnswers(trx, storeId, listing, product),
+    alongside: (trx) => forgetAnswers(trx, storeId, listing.id, product.id),
   });
   await settleFeedRows(mirror, [decision]);
   return { listing, product };

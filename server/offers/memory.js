@@ -59,6 +59,23 @@ function batchedUpsert(db, table, key) {
   return (row) => writer.load(row);
 }
 
+/** A query for the stores' answers. */
+export const liveAnswers = (db) => db('live_answers');
+
+/** Drops what a store said of a listing or a product, so that the next comparison asks again. */
+export async function forgetAnswers(db, storeId, listingId, productId) {
+  const answered = await liveAnswers(db)
+    .where({ store_id: storeId, listing_id: listingId })
+    .distinct()
+    .pluck('product_id');
+  for (const table of ['live_answers', 'listing_refs']) {
+    await db(table)
+      .where({ store_id: storeId })
+      .whereIn('product_id', [productId, ...answered])
+      .delete();
+  }
+}
+
 /**
  * What the stores have told us, in the database.
  *
@@ -71,7 +88,7 @@ export function createMemory(db) {
   const writeRef = batchedUpsert(db, 'listing_refs', ['product_id', 'store_id']);
 
   async function answers(productIds, areas) {
-    const rows = await db('live_answers')
+    const rows = await liveAnswers(db)
       .whereIn('product_id', productIds)
       .whereIn('area', areas)
       .where('expires_at', '>', Date.now());
@@ -82,7 +99,7 @@ export function createMemory(db) {
     writeAnswer({ ...toRow(answer), expires_at: answer.fetchedAt + (keepMs ?? KEEP_ANSWERS_MS) });
 
   const productsAnsweredSince = (areas, moment) =>
-    db('live_answers')
+    liveAnswers(db)
       .distinct()
       .pluck('product_id')
       .whereIn('area', areas)
@@ -112,7 +129,7 @@ export function createMemory(db) {
   /** Deletes what has expired, or will within `aheadMs`, so that nothing outstays a store's terms. */
   async function sweep(aheadMs) {
     const now = Date.now();
-    await db('live_answers')
+    await liveAnswers(db)
       .where('expires_at', '<', now + aheadMs)
       .delete();
     await db('store_areas')
