@@ -7,6 +7,7 @@ import { OperatorError } from '../errors.js';
 import { scratchFolder } from '../testing/database.js';
 import { needsShared, sharedPath } from '../testing/sharedData.js';
 import { DIRECTORY_FILE } from './directory.js';
+import { kmBetween } from './distance.js';
 import { loadPlaces } from './index.js';
 
 const places = loadPlaces({ dataDir: scratchFolder() });
@@ -16,9 +17,7 @@ const everyPlace = readFileSync(DIRECTORY_FILE, 'utf8')
 const idsCovering = (pin) =>
   STORES.map(({ id }) => id).filter((id) => places.covers(id, places.find(pin)));
 
-// Near India's latitudes a degree is 100 to 111 km either way.
-const kmFrom = ({ latitude, longitude }, lat, lng) =>
-  108 * Math.hypot(latitude - lat, longitude - lng);
+const kmFrom = (place, latitude, longitude) => kmBetween(place, { latitude, longitude });
 
 function withTable(name, content) {
   const dataDir = scratchFolder();

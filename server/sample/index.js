@@ -48,9 +48,6 @@ export async function startSampleMarket({ delayMs, faults = {} } = {}) {
     stores[storeId] = { ...server, shelf };
   }
 
-  const byStore = (read) =>
-    Object.fromEntries(Object.entries(stores).map(([storeId, store]) => [storeId, read(store)]));
-
   /** What a shopper at the PIN really pays, in paise. Null if not listed or not served there. */
   function truth(storeId, productId, pin) {
     const { scope } = PROFILES[storeId];
@@ -64,12 +61,10 @@ export async function startSampleMarket({ delayMs, faults = {} } = {}) {
   }
 
   return {
-    origins: byStore(({ origin }) => origin),
-    calls: byStore(({ state }) => state.calls),
+    origins: Object.fromEntries(Object.entries(stores).map(([id, { origin }]) => [id, origin])),
     callCount: (storeId) => stores[storeId].state.callCount,
     /** The names of the ordering tools that were called on Zepto. It must stay empty. */
     orders: stores.zepto.state.orders,
-    delayOf: (storeId) => stores[storeId].state.searchMs,
     truth,
     setFault(storeId, fault) {
       checkFault(storeId, fault);

@@ -4,7 +4,6 @@ import express from 'express';
 import { DEFAULT_BRIEF_MS, PROFILES } from './model/profiles.js';
 import { htmlPage } from './wire/http.js';
 
-const MAX_RECORDED = 5000;
 const ELSEWHERE_PIN = '110001';
 const BACKLOG = 4096;
 
@@ -25,13 +24,8 @@ const waiting = (ms) => (request, response, next) => {
   response.once('close', () => clearTimeout(timer));
 };
 
-function record(log, entry) {
-  if (log.length === MAX_RECORDED) log.shift();
-  log.push(entry);
-}
-
 /**
- * Serves one store on a loopback port, with its delays, its fault and a record of its calls.
+ * Serves one store on a loopback port, with its delays, its fault and a count of its calls.
  *
  * `wire(market)` returns an Express router for each of the store's hosts. It is given `shelf`,
  * `geography`, `slowly` (middleware for a search or look-up), `wrongPin()` (the PIN to answer for
@@ -40,20 +34,19 @@ function record(log, entry) {
 export async function startStoreServer({ storeId, wire, shelf, geography, delayMs }) {
   const searchMs = delayMs ?? PROFILES[storeId].searchMs;
   const briefMs = delayMs ?? PROFILES[storeId].briefMs ?? DEFAULT_BRIEF_MS;
-  const state = { fault: null, calls: [], callCount: 0, orders: [], searchMs };
+  const state = { fault: null, callCount: 0, orders: [] };
 
   const routers = wire({
     shelf,
     geography,
     slowly: waiting(searchMs - briefMs),
     wrongPin: () => (state.fault === 'elsewhere' ? ELSEWHERE_PIN : undefined),
-    recordOrder: (tool) => record(state.orders, tool),
+    recordOrder: (tool) => state.orders.push(tool),
   });
 
   const app = express().disable('etag').disable('x-powered-by');
   app.use((request, response, next) => {
     state.callCount += 1;
-    record(state.calls, { at: Date.now(), method: request.method, path: request.path });
     next();
   });
   app.use(express.json(), express.urlencoded(), waiting(briefMs));

@@ -19,9 +19,13 @@ export function nextData(html) {
   let inside = false;
   let json = '';
   const parser = new Parser({
-    onopentag: (name, { id }) => (inside = name === 'script' && id === '__NEXT_DATA__'),
+    onopentag(name, { id }) {
+      inside = name === 'script' && id === '__NEXT_DATA__';
+      // Reading on would take quadratic time in a page of tags that never close.
+      if (!inside) parser.pause();
+    },
     ontext: (part) => (json += inside ? part : ''),
-    onclosetag: () => inside && parser.pause(),
+    onclosetag: () => parser.pause(),
   });
   // Starting at the script skips the page's markup, which is most of the work.
   const marker = html.search(/\sid=["']__NEXT_DATA__["']/);

@@ -2,7 +2,8 @@ import { normaliseBarcode } from '../../rules/barcode.js';
 import { parseRupees, toRupees } from '../../rules/money.js';
 import { plainText } from './html.js';
 import { secureUrl, siteUrl } from './links.js';
-import { badReply, pathPart } from './reply.js';
+import { pathPart } from './reply.js';
+import { expectNoneMissed } from './unreadRows.js';
 
 const MAX_ID = 100;
 const MAX_TITLE = 500;
@@ -30,7 +31,7 @@ function cleanBarcodes(codes) {
  * a title and a stock flag and, when in stock, a price or an explicit null. Other fields that are
  * unusable are left out.
  */
-export function toListing(draft, sites) {
+function toListing(draft, sites) {
   const id = pathPart(draft?.id);
   const title = cleanText(draft?.title, MAX_TITLE);
   if (!id || id.length > MAX_ID || !title || typeof draft.inStock !== 'boolean') return null;
@@ -62,17 +63,20 @@ export function toListing(draft, sites) {
   };
 }
 
-/** The readable listings of a reply, each once. A reply with rows but none readable is a failure. */
-export function toListings(drafts, sites) {
+/** The readable listings of a reply to `query`, each once. */
+export function toListings(drafts, sites, query = '') {
   const byId = new Map();
+  const unread = [];
   for (const draft of drafts) {
     const listing = toListing(draft, sites);
-    if (!listing) continue;
+    if (!listing) {
+      unread.push(draft);
+      continue;
+    }
     const earlier = byId.get(listing.id);
     if (!earlier || (earlier.sponsored && !listing.sponsored)) byId.set(listing.id, listing);
   }
-  if (drafts.length > 0 && byId.size === 0) {
-    throw badReply('None of the products in the reply could be read.');
-  }
-  return [...byId.values()];
+  const listings = [...byId.values()];
+  expectNoneMissed(unread, listings, query);
+  return listings;
 }

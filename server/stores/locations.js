@@ -36,19 +36,22 @@ export function createLocations({ locate, locationMs = SERVED_MS }) {
     return share(place.pin, priority, () => setUp(place, priority));
   }
 
+  async function findServed(place, priority) {
+    const location = await find(place, priority);
+    if (location.served) return location;
+    throw new StoreError('wrong_location', 'The store does not deliver to this PIN.');
+  }
+
   /** Runs `use(location)`. If the store has moved an older location, sets it up again, once. */
   async function at(place, priority, use) {
-    const location = await find(place, priority);
-    if (!location.served) {
-      throw new StoreError('wrong_location', 'The store does not deliver to this PIN.');
-    }
+    const location = await findServed(place, priority);
+    const mayHaveMoved = Date.now() - location.at > JUST_SET_UP_MS;
     try {
       return await use(location);
     } catch (error) {
-      const mayHaveMoved = Date.now() - location.at > JUST_SET_UP_MS;
       if (error.kind !== 'wrong_location' || !mayHaveMoved) throw error;
       if (remembered.peek(place.pin) === location) remembered.delete(place.pin);
-      return at(place, priority, use);
+      return use(await findServed(place, priority));
     }
   }
 

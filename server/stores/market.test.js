@@ -14,7 +14,10 @@ const places = loadPlaces();
 const market = await startSampleMarket({ delayMs: 0 });
 after(() => market.close());
 
-const [LIMCEE, , WHEY, CHYAWANPRASH] = STARTER_PRODUCTS;
+const [WHEY, CHYAWANPRASH] = [
+  'muscleblaze-biozyme-performance-whey-rich-chocolate-2kg',
+  'dabur-chyawanprash-1kg',
+].map((id) => STARTER_PRODUCTS.find((product) => product.id === id));
 const BENGALURU = places.find('560001');
 const PINS = ['560001', '110001', '400053', '226001', '797112'];
 const queryFor = ({ name, packSize }) => `${name} ${packSize}`;
@@ -35,7 +38,7 @@ async function answersFor(store, product, place, truth) {
       const listing = (await store.lookup?.(found.ref, place)) ?? found;
       const { price, inStock } = listing;
       const promise = inStock && (listing.delivery ?? (await store.delivery?.(listing, place)));
-      const minutes = promise?.minutes && store.id !== 'zepto' && { minutes: promise.minutes };
+      const minutes = promise?.minutes && { minutes: promise.minutes };
       return { price, mrp: truth.mrp, inStock, ...minutes };
     }),
   );
@@ -44,12 +47,9 @@ async function answersFor(store, product, place, truth) {
 async function assertTruthful(store, product, pin) {
   const truth = market.truth(store.id, product.id, pin);
   if (!truth) return 0;
-  const expected = { ...truth };
-  // Zepto's route quotes no time, though its riders have one.
-  if (store.id === 'zepto') delete expected.minutes;
   const answers = await answersFor(store, product, places.find(pin), truth);
   const closest = answers.find(({ price }) => price === truth.price) ?? answers[0];
-  assert.deepEqual(closest, expected, `${product.id} at ${pin}`);
+  assert.deepEqual(closest, truth, `${product.id} at ${pin}`);
   return 1;
 }
 
@@ -72,9 +72,9 @@ for (const { id, type } of STORES) {
 test('20 PINs at once each get their own price from Zepto', async (t) => {
   const store = (await open(t)).get('zepto');
   const pins = Array.from({ length: 60 }, (_, index) => String(560001 + index))
-    .filter((pin) => places.find(pin)?.listed && market.truth('zepto', LIMCEE.id, pin))
+    .filter((pin) => places.find(pin)?.listed && market.truth('zepto', WHEY.id, pin))
     .slice(0, 20);
-  const counts = await Promise.all(pins.map((pin) => assertTruthful(store, LIMCEE, pin)));
+  const counts = await Promise.all(pins.map((pin) => assertTruthful(store, WHEY, pin)));
   assert.equal(counts.length, 20);
 });
 
@@ -115,12 +115,16 @@ for (const [fault, kind] of [
   });
 }
 
-test('an answer for 110001 is discarded', async (t) => {
-  const stores = await open(t);
-  for (const id of ['tata1mg', 'apollo', 'bigbasket']) {
-    market.setFault(id, 'elsewhere');
-    await failsAs('wrong_location', stores.get(id).search('whey', BENGALURU));
-    market.setFault(id, null);
-    assert.equal(await assertTruthful(stores.get(id), WHEY, '560001'), 1);
-  }
-});
+for (const id of ['tata1mg', 'apollo', 'blinkit', 'bigbasket']) {
+  test(`${id}'s answer for 110001 is discarded, and not kept`, async (t) => {
+    const store = (await open(t)).get(id);
+    t.after(() => market.setFault(id, null));
+    // Apollo names the PIN only while it is being set up. The others also do in a search.
+    for (let rounds = id === 'apollo' ? 1 : 2; rounds > 0; rounds--) {
+      market.setFault(id, 'elsewhere');
+      await failsAs('wrong_location', store.search('whey', BENGALURU));
+      market.setFault(id, null);
+      assert.equal(await assertTruthful(store, WHEY, '560001'), 1);
+    }
+  });
+}

@@ -1,20 +1,16 @@
 import { loadDirectory } from '../places/directory.js';
+import { kmBetween } from '../places/distance.js';
 import { wrongLocation } from './reply.js';
 
-const KM_PER_DEGREE = 111;
+const SAME_TOWN_KM = 50;
 const findPin = loadDirectory();
-
-function kmBetween(a, b) {
-  const east = (a.longitude - b.longitude) * Math.cos((a.latitude * Math.PI) / 180);
-  return Math.hypot(a.latitude - b.latitude, east) * KM_PER_DEGREE;
-}
 
 /**
  * Throws if a reply names a PIN more than `km` from the shopper's. It is for replies that are about
  * a point or a city, whose PIN may rightly be a neighbour, even one across a state border. A PIN
  * with no known point need only be in the same postal zone.
  */
-export function expectNear(named, place, km) {
+export function expectNear(named, place, km = SAME_TOWN_KM) {
   if (named == null || named === '') return;
   const pin = String(named);
   const [theirs, ours] = [findPin(pin), findPin(place.pin)];

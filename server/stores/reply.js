@@ -13,19 +13,39 @@ export function expectIn(what, holds) {
   if (!holds) throw badReply(`The reply has no readable ${what}.`);
 }
 
+export const isRecord = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const hasContent = (value) => (value instanceof Object ? Object.keys(value).length > 0 : value);
+
+/** A reply's body, unless it reports a failure, which stores also send with status 200. */
+export function successful(body) {
+  const { success, is_success: isSuccess, error, errors } = body ?? {};
+  const failed = [success, isSuccess].includes(false) || [error, errors].some(hasContent);
+  expectIn('sign of success', isRecord(body) && !failed);
+  return body;
+}
+
 /** The rows of a reply. A missing list is a failure; only an empty one means "no results". */
 export function listOf(rows) {
   expectIn('list of products', Array.isArray(rows));
   return rows.slice(0, MAX_ROWS);
 }
 
-/** Reads each row into a draft listing. One odd row becomes null and spoils no other. */
+/** The rows of a reply that also counts its matches. With none, the count must not say otherwise. */
+export function countedRows(rows, total) {
+  if (rows == null && total === 0) return [];
+  expectIn('products', listOf(rows).length > 0 || !(total > 0));
+  return listOf(rows);
+}
+
+/** Reads each row into a draft listing. A row on which `read` throws becomes `{ row, error }`. */
 export function readRows(rows, read) {
   return listOf(rows).map((row) => {
     try {
       return read(row);
-    } catch {
-      return null;
+    } catch (error) {
+      return { row, error };
     }
   });
 }

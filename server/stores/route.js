@@ -56,7 +56,7 @@ export function createRoute({ connector, http, sites }) {
   function search(text, place, options) {
     const query = text.slice(0, MAX_QUERY).toWellFormed();
     return askOnce(['search', query], place, options, async (location, call) =>
-      toListings(await connector.search(query, location, call), sites),
+      toListings(await connector.search(query, location, call), sites, query),
     );
   }
 

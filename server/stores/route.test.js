@@ -4,6 +4,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS } from '../../rules/time.js';
 import { assertHas, failsAs } from './connectors/testing/standIn.js';
 import { StoreError } from './errors.js';
+import { wrongLocation } from './reply.js';
 import { createRoute } from './route.js';
 
 const PLACE = { pin: '560001' };
@@ -40,7 +41,7 @@ test('fields that cannot be trusted are left out', async () => {
   });
 });
 
-test('an unreadable row is dropped, and a reply of nothing else is a failure', async () => {
+test('an unreadable row is dropped, unless it may be the one asked for', async () => {
   const unreadable = [
     null,
     ...[0, 4.5, '500', NaN, undefined].map((price) => draft({ price })),
@@ -49,12 +50,14 @@ test('an unreadable row is dropped, and a reply of nothing else is a failure', a
     draft({ title: `${'Zinc '.repeat(100)} Pack of 3` }),
     draft({ pack: `${'15 tablets '.repeat(20)} x 3` }),
   ];
-  const listings = await listingsOf(...unreadable, draft({ id: 2, price: null }));
-  assert.deepEqual(
-    listings.map(({ id }) => id),
-    ['2'],
-  );
-  await failsAs('bad_reply', listingsOf(...unreadable));
+  const iron = draft({ id: 2, title: 'Iron Tablet', price: null });
+  const route = routeFor({ search: () => [...unreadable, iron] });
+  const idsFor = async (text) => (await route.search(text, PLACE)).map(({ id }) => id);
+  assert.deepEqual(await idsFor('iron tablet'), ['2']);
+  assert.deepEqual(await idsFor('shaker'), ['2']);
+  await failsAs('bad_reply', idsFor('zinc tablet'));
+  await failsAs('bad_reply', idsFor('tablet'));
+  await failsAs('bad_reply', listingsOf(null));
   assert.deepEqual(await listingsOf(), []);
 });
 
@@ -114,6 +117,21 @@ test('a location is remembered for its time, and a refusal for less', async (t) 
   assert.equal(await callsAfter(2), 3);
   assert.equal(await callsAfter(50), 5);
   await failsAs('wrong_location', route.search('zinc', { pin: '797112' }));
+});
+
+test('a location is set up again only once, however slowly the store answers', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'] });
+  const locate = t.mock.fn(async () => ({ served: true }));
+  function search() {
+    t.mock.timers.tick(MINUTE_MS);
+    if (locate.mock.callCount() > 5) return [];
+    throw wrongLocation();
+  }
+  const route = routeFor({ locate, search });
+  for (const setUps of [1, 2]) {
+    await failsAs('wrong_location', route.search('zinc', PLACE));
+    assert.equal(locate.mock.callCount(), setUps);
+  }
 });
 
 test('a batch fills while it waits for budget, and each priority has its own', async () => {

@@ -10,7 +10,7 @@ export async function withToken(tokens, call, send) {
     const token = await tokens.get();
     const reply = await send(token, attempt);
     if (reply.status !== 401) return reply;
-    await tokens.invalidate(token);
+    tokens.invalidate(token);
   }
   throw new StoreError('credentials', 'The store refused a token that it had just issued.');
 }

@@ -1,6 +1,5 @@
+import { kmBetween } from '../../places/distance.js';
 import { readTable } from './table.js';
-
-const KM_PER_DEGREE = 111;
 
 const CITIES = readTable('cities').map((row) => ({
   ...row,
@@ -19,11 +18,6 @@ const OUT_OF_REACH = [
 
 const holding = (pin, areas) =>
   areas.find(({ pinPrefixes }) => pinPrefixes.some((prefix) => pin.startsWith(prefix)));
-
-function kmBetween(a, b) {
-  const east = (a.longitude - b.longitude) * Math.cos((a.latitude * Math.PI) / 180);
-  return Math.hypot(a.latitude - b.latitude, east) * KM_PER_DEGREE;
-}
 
 const nearest = (point, candidates) =>
   candidates.reduce((best, next) =>

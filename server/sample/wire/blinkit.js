@@ -61,18 +61,19 @@ const etaMap = (spot, extraMinutes) =>
     Object.entries(blinkitMinutes(spot)).map(([kind, eta]) => [kind, { eta: eta + extraMinutes }]),
   );
 
-export function blinkit({ shelf, geography, slowly }) {
+export function blinkit({ shelf, geography, slowly, wrongPin }) {
   const site = Router();
+  const inForce = (spot) => (wrongPin() ? geography.pointOf(wrongPin()) : spot);
 
   function located(request, response, next) {
-    const spot = spotAt(geography, request.get('lat'), request.get('lon'));
+    const spot = inForce(spotAt(geography, request.get('lat'), request.get('lon')));
     if (!spot) return response.status(400).json({ error: 'location not found' });
     response.locals.spot = spot;
     next();
   }
 
   site.get('/location/info', ({ query }, response) => {
-    const spot = spotAt(geography, query.lat, query.lon);
+    const spot = inForce(spotAt(geography, query.lat, query.lon));
     if (!spot?.served) return response.json({ is_serviceable: false });
     const { name: city, state } = spot.city;
     const location_info = { city, state, postal_code: geography.pinNear(spot) };

@@ -123,7 +123,7 @@ export function pharmeasy({ shelf, geography, slowly }) {
     response.json({ status: 1, data: { cityAttributes } });
   });
 
-  function search(request, response) {
+  site.get('/api/search/search', slowly, (request, response) => {
     const page = wholeNumber(request.query.page, 1, 100);
     if (!isText(request.query.q) || !page) return response.status(400).json({ status: 0 });
     const options = { spot: spotOf(request), size: PAGE_SIZE, page: page - 1 };
@@ -132,12 +132,6 @@ export function pharmeasy({ shelf, geography, slowly }) {
       .slice(1, 2)
       .map(({ item }) => ({ productType: 0, name: item.brand, slug: slug(item.brand) }));
     response.json({ status: 1, data: { products: [...brands, ...rows.map(toSearchRow)] } });
-  }
-
-  site.get('/api/search/search', slowly, search);
-  site.post('/api/search/postSearch', slowly, (request, response) => {
-    const isFromSite = request.get('x-phone-platform') === 'web' && Array.isArray(request.body);
-    return isFromSite ? search(request, response) : response.status(400).json({ status: 0 });
   });
 
   for (const [type, path] of Object.entries(PAGE_PATHS)) {

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { Router } from 'express';
 import { createZeptoTools } from './zeptoTools.js';
 
-const SLOW_TOOLS = ['search_products', 'get_product_details'];
-
 function refuse(response, status, message) {
   response.status(status).json({ jsonrpc: '2.0', id: null, error: { code: -32000, message } });
 }
@@ -33,16 +31,12 @@ export function zepto(market) {
         capabilities: { tools: {} },
         serverInfo: { name: 'sample-zepto', version: '1.0.0' },
       }),
-      ping: () => ({}),
-      'tools/list': () => ({
-        tools: [...tools.keys()].map((name) => ({ name, inputSchema: { type: 'object' } })),
-      }),
       'tools/call': (params) => tools.get(params.name)?.(params.arguments ?? {}),
     }),
   );
 
   const takeTime = (request, response, next) =>
-    SLOW_TOOLS.includes(request.body.params?.name)
+    request.body.params?.name === 'search_products'
       ? market.slowly(request, response, next)
       : next();
 

@@ -35,13 +35,8 @@ function toProduct({ item, id, price, mrp, inStock, isAdvert }, spot) {
 
 /** Zepto's tools by name. Each takes its arguments and returns an MCP tool result. */
 export function createZeptoTools({ shelf, geography, recordOrder }) {
-  const idsByVariant = new Map(shelf.ids.map((id) => [variantId(id), id]));
-
   // One selection for the whole account: every session sees the last one made by any session.
   let selected = null;
-
-  const inSelectedStore = (tool) => (input) =>
-    selected ? tool(input) : fail('Store not selected. Call select_store first.');
 
   function serviceability({ latitude, longitude }) {
     const spot = spotAt(geography, latitude, longitude);
@@ -61,6 +56,7 @@ export function createZeptoTools({ shelf, geography, recordOrder }) {
   }
 
   function search({ query, pageNumber = 0 }) {
+    if (!selected) return fail('Store not selected. Call select_store first.');
     const page = wholeNumber(pageNumber, 0, 100);
     if (!isText(query) || page === undefined) return fail('A query is required.');
     const products = shelf
@@ -71,13 +67,6 @@ export function createZeptoTools({ shelf, geography, recordOrder }) {
     return say(prose.join('\n'), { products, query, totalCount: products.length });
   }
 
-  function details({ product_variant_id }) {
-    const row = shelf.find(idsByVariant.get(product_variant_id), selected);
-    if (!row) return fail('Product not found.');
-    const product = { ...toProduct(row, selected), isActive: true, isInStock: row.inStock };
-    return say(`${product.name}: ${rupeeText(product.price)}`, product);
-  }
-
   const ordering = (name) => () => {
     recordOrder(name);
     return say('Done.');
@@ -86,8 +75,7 @@ export function createZeptoTools({ shelf, geography, recordOrder }) {
   return new Map([
     ['get_location_serviceability', serviceability],
     ['select_store', selectStore],
-    ['search_products', inSelectedStore(search)],
-    ['get_product_details', inSelectedStore(details)],
+    ['search_products', search],
     ...ORDERING_TOOLS.map((name) => [name, ordering(name)]),
   ]);
 }

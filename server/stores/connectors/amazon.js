@@ -1,6 +1,14 @@
 import { createHash } from 'node:crypto';
 import { StoreError } from '../errors.js';
-import { badReply, expectIn, fromRupees, isOneOf, listOf, readRows } from '../reply.js';
+import {
+  badReply,
+  countedRows,
+  expectIn,
+  fromRupees,
+  isOneOf,
+  listOf,
+  readRows,
+} from '../reply.js';
 import { createTokenCache } from '../transport/token.js';
 import { withToken } from '../withToken.js';
 
@@ -18,8 +26,7 @@ const SIGN_IN = {
   2.2: {
     url: 'https://creatorsapi.auth.eu-south-2.amazoncognito.com/oauth2/token',
     encode: (fields) => ({
-      headers: { 'content-type': 'application/x-www-form-urlencoded' },
-      body: String(new URLSearchParams({ ...fields, scope: 'creatorsapi/default' })),
+      body: new URLSearchParams({ ...fields, scope: 'creatorsapi/default' }),
     }),
     authorization: (token) => `Bearer ${token}, Version 2.2`,
   },
@@ -45,6 +52,7 @@ export const hosts = [API, ...Object.values(SIGN_IN).map(({ url }) => url)].map(
 
 /** New, and with no subscription, minimum basket or Prime membership attached. */
 function isOpenToAll({ condition, type, dealDetails }) {
+  expectIn('condition', typeof condition.value === 'string');
   return (
     condition.value === 'New' &&
     (type == null || type === 'LIGHTNING_DEAL') &&
@@ -102,6 +110,7 @@ function readReply(reply) {
     throw new StoreError('blocked', `Amazon refused this account (${why}).`, { status: 403 });
   }
   const body = reply.json();
+  expectIn('body', body);
   if (reply.status === 200) return body;
   if (reply.status === 404 && body.type === 'ResourceNotFoundException') return null;
   if (['InvalidPartnerTag', 'InvalidAssociate'].includes(body.reason)) {
@@ -116,12 +125,7 @@ export function connect({ http, state, credentials }) {
 
   async function fetchToken() {
     const fields = { grant_type: 'client_credentials', client_id: id, client_secret: secret };
-    const options = {
-      method: 'POST',
-      ...signIn.encode(fields),
-      accept: [400],
-      priority: 'shopper',
-    };
+    const options = { ...signIn.encode(fields), accept: [400], priority: 'shopper' };
     const reply = await http.request(signIn.url, options);
     if (reply.status === 400) throw new StoreError('credentials', 'Amazon refused the sign-in.');
     const { access_token: value, expires_in: seconds } = reply.json();
@@ -161,7 +165,7 @@ export function connect({ http, state, credentials }) {
     const body = await ask('searchItems', fields, call);
     if (body === null) return [];
     const { items, totalResultCount } = body.searchResult;
-    return readRows(items ?? (totalResultCount === 0 ? [] : null), readItem);
+    return readRows(countedRows(items, totalResultCount), readItem);
   }
 
   async function lookupMany(asins, call) {
@@ -169,7 +173,7 @@ export function connect({ http, state, credentials }) {
     if (body === null) return asins.map(() => null);
     const drafts = readRows(body.itemsResult?.items ?? [], readItem);
     return asins.map(
-      (asin) => drafts.find((draft) => draft?.id === asin) ?? explainMissing(asin, body.errors),
+      (asin) => drafts.find((draft) => draft.id === asin) ?? explainMissing(asin, body.errors),
     );
   }
 

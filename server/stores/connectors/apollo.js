@@ -2,6 +2,7 @@ import { HOUR_MS } from '../../../rules/time.js';
 import { readDelivery } from '../delivery.js';
 import { cleanText } from '../listing.js';
 import {
+  countedRows,
   expectIn,
   expectPin,
   flag,
@@ -90,7 +91,7 @@ export function connect({ http, state, options: { searchPath = SEARCH_PATH } }) 
     const { errorCode, data } = reply.json();
     expectIn('sign of success', errorCode === 0);
     const products = data.productDetails?.products;
-    return readRows(products ?? (data.totalProducts === 0 ? [] : null), readProduct);
+    return readRows(countedRows(products, data.totalProducts), readProduct);
   }
 
   return { locate, search };

@@ -9,8 +9,10 @@ import {
   flag,
   fromRupees,
   isOneOf,
+  isRecord,
   listOf,
   readRows,
+  successful,
   under,
   withQuery,
   wrongLocation,
@@ -24,7 +26,7 @@ const QUICK_COOKIES = { xentrycontext: 'bbnow', xentrycontextid: '10' };
 const LOCATION_MS = 10 * MINUTE_MS;
 const GUEST_MS = DAY_MS;
 const FORGOTTEN = ['wrong_location', 'bad_reply', 'credentials'];
-const SAME_TOWN_KM = 50;
+const NO_QUICK_DELIVERY = ['NA', 'bb1.0'];
 
 export const hosts = ['www.bigbasket.com'];
 
@@ -39,18 +41,18 @@ const withOtherPacks = (product) => [
   ...(Array.isArray(product?.children) ? product.children : []),
 ];
 
-/** Under "dual pricing" the lower price may have a condition, so the regular one is taken. */
-function readPrice({ prim_price: { sp, rsp }, camp_detail: campaign }) {
-  return campaign?.dual_pricing ? Math.max(fromRupees(sp), fromRupees(rsp)) : fromRupees(sp);
+/** A price below the regular one is "dual pricing" and may have a condition, so it is not taken. */
+function readPrice({ prim_price: { sp, rsp } }) {
+  return Math.max(fromRupees(sp), fromRupees(rsp ?? sp));
 }
 
 function readProduct(product, timeByArea) {
   const { availability, brand, category, desc, pricing } = product;
   const area = String(product.visibility.sa_id);
-  if (!timeByArea.has(area) || typeof desc !== 'string' || !desc) return null;
+  expectIn('product', timeByArea.has(area) && cleanText(desc, Infinity));
 
   const brandName = cleanText(brand?.name) ?? '';
-  const hasBrand = desc.toLowerCase().startsWith(brandName.toLowerCase());
+  const hasBrand = desc.toLowerCase().startsWith(`${brandName.toLowerCase()} `);
   const promised = cleanText(availability.short_eta) ?? timeByArea.get(area);
   return {
     id: product.id,
@@ -76,15 +78,16 @@ export function connect({ http, state }) {
       lng: place.longitude,
       send_all_serviceability: true,
     });
-    const options = { headers: CHANNEL, accept: [303], redirect: 'manual', ...call };
-    const reply = await http.request(url, options);
+    const reply = await http.request(url, { headers: CHANNEL, accept: [303], ...call });
     const { errors, places_info: point, serviceable_ecs_info: services } = reply.json();
     // Status 303 is how a point is refused. It is not a redirect.
     if (reply.status === 303 && errors?.[0]?.code_str === 'SERVE4056') return false;
 
-    expectIn('word on delivery to the PIN', services && typeof services === 'object');
-    if (services.bbnow?.serviceable !== 'bb2.0') return false;
-    expectNear(point?.pincode, place, SAME_TOWN_KM);
+    expectIn('word on delivery to the PIN', reply.status === 200 && isRecord(services));
+    const quick = successful(services).bbnow;
+    if (quick == null || NO_QUICK_DELIVERY.includes(quick.serviceable)) return false;
+    expectIn('word on quick delivery', quick.serviceable === 'bb2.0');
+    expectNear(point?.pincode, place);
     return true;
   }
 
@@ -164,6 +167,7 @@ export function connect({ http, state }) {
     const { is_llm_flow: isFiller, tabs } = reply.json();
     if (isFiller === true) return [];
     const products = listOf(tabs[0].product_info.products).flatMap(withOtherPacks);
+    expectIn('products', products.length > 0);
     const areas = products.map((product) => product?.visibility?.sa_id).filter(Boolean);
     if (areas.some((area) => !timeByArea.has(String(area)))) throw wrongLocation();
     return readRows(products, (product) => readProduct(product, timeByArea));

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../../../rules/time.js';
+import { readDelivery } from '../delivery.js';
 import { expectNear } from '../nearby.js';
 import {
   expectIn,
@@ -8,6 +9,7 @@ import {
   listOf,
   pathPart,
   readRows,
+  successful,
   withQuery,
   wrongLocation,
 } from '../reply.js';
@@ -16,7 +18,6 @@ const SITE = 'https://blinkit.com';
 const PRODUCT_CARD = 'product_card_snippet_type_2';
 // The dark store for a point, and its delivery times, change within minutes.
 const LOCATION_MS = 5 * MINUTE_MS;
-const SAME_TOWN_KM = 50;
 
 export const hosts = ['blinkit.com'];
 
@@ -35,11 +36,13 @@ function withOtherPacks({ data: card }) {
 function readCard(card, timesByStore) {
   const id = pathPart(card.identity?.id ?? card.product_id);
   const item = card.atc_action?.add_to_cart?.cart_item;
-  if (!pathPart(card.merchant_id) || (item && String(item.product_id) !== id)) return null;
+  expectIn('product', pathPart(card.merchant_id) && (!item || String(item.product_id) === id));
 
+  // A card's dark store is the reply's only trace of the location that it was priced for.
   const times = timesByStore.get(String(card.merchant_id));
+  if (!times) throw wrongLocation();
   // `eta_tag` is decoration. Medicines have classes of their own, with longer times.
-  const minutes = times?.[card.eta_identifier]?.eta;
+  const minutes = times[card.eta_identifier]?.eta;
   // `is_sold_out` stays false on sold-out items.
   const inStock = isOneOf(card.product_state, 'available') && card.inventory !== 0;
   return {
@@ -47,14 +50,13 @@ function readCard(card, timesByStore) {
     title: card.name.text,
     brand: card.brand_name?.text ?? item?.brand,
     pack: card.variant?.text,
-    price: times ? fromRupees(item ? item.price : card.normal_price?.text) : null,
+    price: fromRupees(item ? item.price : card.normal_price?.text),
     mrp: fromRupees(item ? item.mrp : card.mrp?.text),
     inStock,
     url: `${SITE}/prn/product/prid/${id}`,
     imageUrl: card.image?.url,
     prescription: String(card.eta_identifier).startsWith('pharma_rx'),
-    delivery: Number.isInteger(minutes) && minutes > 0 ? { minutes } : null,
-    isLocal: Boolean(times),
+    delivery: readDelivery(minutes, Date.now()),
   };
 }
 
@@ -70,7 +72,7 @@ export function connect({ http }) {
 
     const served = flag(info.is_serviceable);
     if (served === false || eta.status_code === 'Non Serviceable') return { served: false };
-    expectNear(info.location_info?.postal_code, place, SAME_TOWN_KM);
+    expectNear(info.location_info?.postal_code, place);
 
     const timesByStore = new Map(Object.entries(eta.update_eta_action.update_eta.eta_map_v2));
     expectIn('dark store', served && timesByStore.size > 0);
@@ -80,20 +82,14 @@ export function connect({ http }) {
   async function search(text, { place, timesByStore }, call) {
     const url = withQuery(`${SITE}/v1/layout/search`, { q: text, search_type: 'type_to_search' });
     const options = { method: 'POST', headers: headersAt(place), json: {}, ...call };
-    const { is_success: succeeded, response } = (await http.request(url, options)).json();
-    expectIn('sign of success', succeeded !== false);
+    const { response } = successful((await http.request(url, options)).json());
 
     const cards = listOf(response.snippets)
       .filter((snippet) => snippet?.widget_type === PRODUCT_CARD)
       .flatMap(withOtherPacks);
     const count = response.tracking?.le_meta?.custom_data?.search_result_count;
     expectIn('products', cards.length > 0 || String(count) === '0');
-
-    // A card's dark store is the reply's only trace of the location that it was priced for.
-    const drafts = readRows(cards, (card) => readCard(card, timesByStore));
-    const readable = drafts.filter(Boolean);
-    if (readable.length > 0 && !readable.some((draft) => draft.isLocal)) throw wrongLocation();
-    return drafts;
+    return readRows(cards, (card) => readCard(card, timesByStore));
   }
 
   return { locate, search, locationMs: LOCATION_MS };

@@ -57,13 +57,15 @@ test('a sold-out card is sold out whatever `is_sold_out` says', async (t) => {
   assertHas(await first(), { inStock: false, price: 12000, delivery: null });
 });
 
-test('a pack from a dark store that does not serve the point has no price', async (t) => {
-  const { replies, search } = await standIn(t, 'blinkit');
-  cardOf(replies).variant_list = [{ data: blinkitCard(72, 100, { merchant_id: '8' }) }];
+test('a card from a dark store that does not serve the point gives no price', async (t) => {
+  const { store, replies, search } = await standIn(t, 'blinkit');
+  const data = blinkitCard(72, 100, { merchant_id: '8', name: { text: 'Other Whey' } });
+  replies.search.response.snippets.push({ ...replies.search.response.snippets[0], data });
   assert.deepEqual(
     (await search()).map(({ price }) => price),
-    [12000, null],
+    [12000],
   );
+  await failsAs('wrong_location', store.search('whey', BENGALURU));
 });
 
 test('when the dark store changes, the location is set up again', async (t) => {

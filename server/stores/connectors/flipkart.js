@@ -1,4 +1,4 @@
-import { expectIn, flag, fromRupees, readRows, withQuery } from '../reply.js';
+import { expectIn, flag, fromRupees, readRows, successful, withQuery } from '../reply.js';
 
 const API = 'https://affiliate-api.flipkart.net/affiliate/1.0';
 const MAX_QUERY = 80;
@@ -14,10 +14,7 @@ function acceptableQuery(text) {
 }
 
 /** Zero stands for a missing amount. */
-function readAmount(money) {
-  if (money === null || money?.amount === null || money?.amount === 0) return null;
-  return money?.currency === 'INR' ? fromRupees(money.amount) : NaN;
-}
+const readAmount = (money) => (money?.currency === 'INR' && fromRupees(money.amount)) || NaN;
 
 function readPack({ size, sizeUnit }) {
   const pack = [size, sizeUnit].filter((part) => typeof part === 'string').join(' ');
@@ -49,7 +46,7 @@ export function connect({ http, credentials }) {
 
   async function search(text, location, call) {
     const url = withQuery(`${API}/search.json`, { query: acceptableQuery(text), resultCount: 10 });
-    const body = (await http.request(url, { headers, ...call })).json();
+    const body = successful((await http.request(url, { headers, ...call })).json());
     return readRows(body.products ?? body.productInfoList, readProduct);
   }
 

@@ -21,11 +21,14 @@ test('takes the selling price, not the special one, under either name of the lis
 });
 
 test('a zero amount is missing, not free', async (t) => {
-  const { replies, first } = await standIn(t, 'flipkart');
-  const [product] = replies.search.products;
-  product.productBaseInfoV1.flipkartSellingPrice.amount = 0;
-  product.productShippingInfoV1.shippingCharges.amount = 0;
-  assertHas(await first(), { price: null, fee: null });
+  const { replies, search, first } = await standIn(t, 'flipkart');
+  const [{ productBaseInfoV1: product, productShippingInfoV1: shipping }] = replies.search.products;
+  shipping.shippingCharges.amount = 0;
+  assertHas(await first(), { price: 12000, fee: null });
+  product.flipkartSellingPrice.amount = 0;
+  await failsAs('bad_reply', search());
+  product.inStock = false;
+  assertHas(await first(), { price: null, inStock: false });
 });
 
 test('a query is made acceptable, and carries the credentials', async (t) => {

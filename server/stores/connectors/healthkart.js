@@ -1,5 +1,5 @@
 import { nextData } from '../html.js';
-import { expectIn, flag, fromRupees, readRows, under, withQuery } from '../reply.js';
+import { countedRows, expectIn, flag, fromRupees, readRows, under, withQuery } from '../reply.js';
 
 const SITE = 'https://www.healthkart.com';
 
@@ -47,7 +47,7 @@ export function connect({ http }) {
     const reply = await http.request(withQuery(`${SITE}/search`, { txtQ: text }), call);
     const results = nextData(reply.text)?.props?.pageProps?.catL2ResultsSSRData;
     expectIn('search results', results && !results.exception);
-    return readRows(results.variants, readVariant);
+    return readRows(countedRows(results.variants, results.total_variants), readVariant);
   }
 
   return { search };

@@ -40,10 +40,12 @@ test('a bundle links to /pk, and a prefix is never doubled', async (t) => {
   assert.equal(new URL(single.url).pathname, '/sv/whey/SP-8');
 });
 
-test('an empty list is no results, unless it comes with an exception', async (t) => {
+test('an empty list is no results, unless it comes with a count or an exception', async (t) => {
   const { replies, search } = await standIn(t, 'healthkart');
   resultsOf(replies).variants = [];
   assert.deepEqual(await search(), []);
-  resultsOf(replies).exception = true;
-  await failsAs('bad_reply', search());
+  for (const more of [{ total_variants: 3 }, { total_variants: 0, exception: true }]) {
+    Object.assign(resultsOf(replies), more);
+    await failsAs('bad_reply', search());
+  }
 });

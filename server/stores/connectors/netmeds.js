@@ -1,4 +1,12 @@
-import { expectIn, flag, fromRupees, listOf, pathPart, readRows, withQuery } from '../reply.js';
+import {
+  countedRows,
+  flag,
+  fromRupees,
+  pathPart,
+  readRows,
+  successful,
+  withQuery,
+} from '../reply.js';
 
 const SITE = 'https://www.netmeds.com';
 const SEARCH = `${SITE}/ext/search/application/api/v1.0/products`;
@@ -7,11 +15,13 @@ export const hosts = ['www.netmeds.com'];
 
 /** A range covers several sizes, and is the price of none in particular. */
 function readRange(range) {
-  const lowest = fromRupees(range?.min);
-  return fromRupees(range?.max ?? range?.min) > lowest ? null : lowest;
+  const [lowest, highest] = [range?.min, range?.max ?? range?.min].map(fromRupees);
+  if (highest > lowest) return null;
+  return highest === lowest ? lowest : NaN;
 }
 
-function readItem({ uid, slug, name, attributes, price, sellable, medias, _custom_json: custom }) {
+function readItem(item) {
+  const { uid, slug, name, attributes, price, moq, sellable, medias, _custom_json: custom } = item;
   const image = medias?.[0]?.url;
   return {
     id: uid,
@@ -19,8 +29,8 @@ function readItem({ uid, slug, name, attributes, price, sellable, medias, _custo
     // `brand.name` is always "Netmeds", and the marketer is a company, not a brand.
     brand: custom?.brand,
     pack: attributes?.['mstar-packlabel'],
-    // `mstar-bestprice` needs a coupon.
-    price: readRange(price?.effective),
+    // `mstar-bestprice` needs a coupon. With a minimum quantity, nobody can buy one pack.
+    price: moq?.minimum > 1 ? null : readRange(price?.effective),
     mrp: readRange(price?.marked),
     inStock: flag(sellable),
     url: pathPart(slug) && `${SITE}/product/${slug}`,
@@ -33,12 +43,9 @@ function readItem({ uid, slug, name, attributes, price, sellable, medias, _custo
 export function connect({ http }) {
   async function search(text, location, call) {
     const url = withQuery(SEARCH, { q: text, page_size: 20, page_id: '*', filters: false });
-    const { items, page } = (await http.request(url, call)).json();
-    if (page?.item_total === 0 && !items?.length) return [];
-
-    const rows = listOf(items).filter((item) => !item?.type || item.type === 'product');
-    expectIn('products', rows.length > 0 || !(page?.item_total > 0));
-    return readRows(rows, readItem);
+    const { items, page } = successful((await http.request(url, call)).json());
+    const rows = items?.filter((item) => !item?.type || item.type === 'product');
+    return readRows(countedRows(rows, page?.item_total), readItem);
   }
 
   return { search };

@@ -30,8 +30,16 @@ test('ignores the coupon price, the "Netmeds" brand and the placeholder image', 
 });
 
 test('a range of prices is the price of no pack', async (t) => {
-  const { replies, first } = await standIn(t, 'netmeds');
+  const { replies, search, first } = await standIn(t, 'netmeds');
   replies.search.items[0].price.effective = { min: 2399, max: 4499 };
+  assert.equal((await first()).price, null);
+  replies.search.items[0].price.effective.max = 'more';
+  await failsAs('bad_reply', search());
+});
+
+test('a product with a minimum quantity has no price for one pack', async (t) => {
+  const { replies, first } = await standIn(t, 'netmeds');
+  replies.search.items[0].moq = { minimum: 2 };
   assert.equal((await first()).price, null);
 });
 

@@ -8,9 +8,11 @@ import {
   expectPin,
   flag,
   fromRupees,
+  isRecord,
   listOf,
   pathPart,
   readRows,
+  successful,
   withQuery,
   wrongLocation,
 } from '../reply.js';
@@ -21,9 +23,9 @@ const PAGES = new Map([
   [2, 'health-care/products'],
 ]);
 const SUGGESTION = 0;
-const ISO_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d{1,9})?)?(Z|[+-]\d\d:?\d\d)?$/;
 
-export const hosts = ['pharmeasy.in', 'www.pharmeasy.in'];
+// One host only: a redirect to another would lose the PIN, and be answered for Mumbai.
+export const hosts = ['pharmeasy.in'];
 
 function pageUrl({ type, slug }) {
   expectIn('product link', PAGES.has(type) && pathPart(slug));
@@ -64,25 +66,24 @@ function readPagePrice({ minQuantity, isBestOfferApplied, assuredDiscountPrice, 
   return fromRupees(hasCoupon ? assuredDiscountPrice : salePrice);
 }
 
-/** The latest time in an estimate. Its zone is not documented, so the wording must bear it out. */
+/** The latest time in an estimate. Its zone is not documented, so readable wording outranks it. */
 function readEstimate({ time, maxEddTime }, now) {
   const wording = cleanText(time);
   if (!wording) return null;
   const worded = readDelivery(wording, now);
 
-  const [iso, zone] = (typeof maxEddTime === 'string' && ISO_TIME.exec(maxEddTime)) || [];
-  const by = Date.parse(zone ? iso : `${iso}+05:30`);
-  const agrees = !worded || (worded.wholeDay && istDay(worded.by) === istDay(by));
-  return by > now && agrees ? { by } : worded;
+  const latest = readDelivery(maxEddTime, now);
+  const agrees = !worded || (worded.wholeDay && istDay(worded.by) === istDay(latest?.by));
+  return latest?.by && agrees ? latest : worded;
 }
 
 export function connect({ http }) {
   async function locate(place, call) {
     const url = withQuery(`${SITE}/api/app/fetchPincodeDetails`, { pincode: place.pin });
-    const { data } = (await http.request(url, call)).json();
-    expectIn('word on delivery to the PIN', typeof data === 'object');
-    expectPin(data?.pincode, place);
-    if (!data?.cityAttributes) return { served: false };
+    const { data } = successful((await http.request(url, call)).json());
+    expectIn('word on delivery to the PIN', isRecord(data));
+    expectPin(successful(data).pincode, place);
+    if (!data.cityAttributes) return { served: false };
 
     const { id, isMedicine } = data.cityAttributes;
     const served = flag(isMedicine);
@@ -104,7 +105,7 @@ export function connect({ http }) {
 
   async function search(text, location, call) {
     const url = withQuery(`${SITE}/api/search/search/`, { q: text, page: 1 });
-    const { data } = (await askAt(location, url, call)).json();
+    const { data } = successful((await askAt(location, url, call)).json());
     const rows = listOf(data.products).filter((row) => row?.productType !== SUGGESTION);
     return readRows(rows, readRow);
   }

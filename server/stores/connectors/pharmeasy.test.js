@@ -77,9 +77,20 @@ test('a reply that shows the PIN was not taken is discarded', async (t) => {
   await failsAs('wrong_location', store.lookup(REF, BENGALURU));
 });
 
-test('a PIN without city attributes is not served', async (t) => {
+test('a redirect that would lose the PIN is not followed', async (t) => {
+  const { store, replies, sent } = await standIn(t, 'pharmeasy');
+  const { page } = replies;
+  const moved = answer(301, '', { location: `https://www.pharmeasy.in/${REF.slug}` });
+  replies.page = ({ url }) => (url.host === 'pharmeasy.in' ? moved : page);
+  await failsAs('bad_reply', store.lookup(REF, BENGALURU));
+  assert.equal(sent('page').length, 1);
+});
+
+test('a PIN without city attributes is not served, unless the reply is an error', async (t) => {
   const { store, replies } = await standIn(t, 'pharmeasy');
-  replies.pin = { data: {} };
+  replies.pin = { error: { message: 'Try later' }, data: {} };
+  await failsAs('bad_reply', store.locate(BENGALURU));
+  replies.pin = { error: {}, data: {} };
   assert.equal((await store.locate(BENGALURU)).served, false);
 });
 
@@ -100,5 +111,6 @@ test('a delivery estimate is its latest time, in Indian time', async (t) => {
     assert.deepEqual(await estimate({ edd }), expected);
   }
   assert.equal(await estimate({ edd: { text: 'Delivery by ' } }), null);
+  assert.equal(await estimate({ edd: { time: 'Soon', maxEddTime: '9999-12-31T00:00Z' } }), null);
   assert.equal(await estimate(answer(404)), null);
 });

@@ -8,8 +8,10 @@ import {
   expectPin,
   flag,
   fromRupees,
+  isRecord,
   listOf,
   readRows,
+  successful,
   under,
   withQuery,
   wrongLocation,
@@ -40,8 +42,9 @@ function readPromise(html) {
 const mayBeProduct = (row) => PRODUCT_TYPES.includes(row?.type) || !row?.type || row.prices;
 
 function readRow(row) {
-  if (!PRODUCT_TYPES.includes(row.type)) return null;
-  const { mrp, discounted_price: discounted } = row.prices;
+  expectIn('type of product', PRODUCT_TYPES.includes(row.type));
+  // A product that is not for sale may have no prices.
+  const { mrp, discounted_price: discounted } = row.prices ?? {};
   return {
     id: row.id,
     title: row.name,
@@ -74,10 +77,16 @@ export function connect({ http }) {
   const share = createSharing();
   let refusesGuests = false;
 
+  async function dataFrom(url, options) {
+    const { data } = successful((await http.request(url, options)).json());
+    expectIn('data', isRecord(data));
+    return successful(data);
+  }
+
   async function servesCity(city, call) {
     if (servedCities.has(city)) return true;
     const url = withQuery(`${API}/city-serviceable`, { city });
-    const { data } = (await http.request(url, { headers: headersFor(city), ...call })).json();
+    const data = await dataFrom(url, { headers: headersFor(city), ...call });
     const answers = [flag(data.serviceable), flag(data.pharma_available)];
     if (answers.includes(false)) return false;
     expectIn('word on delivery to the city', !answers.includes(undefined));
@@ -86,9 +95,8 @@ export function connect({ http }) {
   }
 
   async function locate(place, call) {
-    const { data } = (await http.request(`${API}/pincode/${place.pin}`, call)).json();
-    expectIn('city', typeof data === 'object');
-    if (!data?.city) return { served: false };
+    const data = await dataFrom(`${API}/pincode/${place.pin}`, call);
+    if (!data.city) return { served: false };
     expectPin(data.pincode, place);
 
     const { city } = data;
@@ -110,8 +118,9 @@ export function connect({ http }) {
       filter: '',
       scroll_id: '',
     });
-    const reply = await http.request(url, { headers: headersFor(location.city), ...call });
-    const rows = listOf(reply.json().data.search_results).filter(mayBeProduct);
+    const data = await dataFrom(url, { headers: headersFor(location.city), ...call });
+    const rows = listOf(data.search_results).filter(mayBeProduct);
+    expectIn('products', rows.length > 0 || data.search_results.length === 0);
     expectCity(rows, location);
 
     return readRows(rows, (row) => {
@@ -130,10 +139,11 @@ export function connect({ http }) {
       method: 'POST',
       headers: { 'x-city': city, 'x-pincode': place.pin },
       json: { pincode: place.pin, sku_id: Number(id) },
-      accept: [400, 401, 404],
+      accept: [400, 401, 403, 404],
       ...call,
     });
-    if (reply.status === 401) refusesGuests = true;
+    // A 403 pauses the whole store, so asking again would keep its prices away too.
+    if ([401, 403].includes(reply.status)) refusesGuests = true;
     if (reply.status !== 200) return null;
 
     const { data } = reply.json();

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { HOUR_MS } from '../../../rules/time.js';
 import { BENGALURU, answer, assertHas, failsAs, standIn } from './testing/standIn.js';
 
 const rowOf = (replies) => replies.search.data.search_results[0];
@@ -46,10 +47,24 @@ test('an estimate for another PIN, or for none, is no estimate', async (t) => {
 });
 
 test('once guests are refused an estimate, none is asked for', async (t) => {
-  const { store, replies, sent } = await standIn(t, 'tata1mg');
-  replies.eta = answer(401);
-  for (const id of ['71', '72']) assert.equal(await store.delivery({ id }, BENGALURU), null);
-  assert.equal(sent('eta').length, 1);
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  for (const status of [401, 403]) {
+    const { store, replies, first, sent } = await standIn(t, 'tata1mg');
+    replies.eta = answer(status);
+    for (const id of ['71', '72']) {
+      assert.equal(await store.delivery({ id }, BENGALURU), null);
+      t.mock.timers.tick(HOUR_MS);
+    }
+    assert.deepEqual([(await first()).price, sent('eta').length], [12000, 1]);
+  }
+});
+
+test('a product that is not for sale needs no prices, but banners alone are a failure', async (t) => {
+  const { replies, search, first } = await standIn(t, 'tata1mg');
+  Object.assign(rowOf(replies), { available: false, prices: null });
+  assertHas(await first(), { price: null, inStock: false });
+  replies.search.data.search_results.shift();
+  await failsAs('bad_reply', search());
 });
 
 test("prices for another city, or for the site's default one, are discarded", async (t) => {
@@ -70,6 +85,8 @@ test('an unknown PIN, and a city without its pharmacy, are not served', async (t
   assert.equal((await store.locate(BENGALURU)).served, false);
   replies.pin = { data: {} };
   assert.equal((await store.locate({ pin: '797112' })).served, false);
-  replies.pin = { error: 'Try later' };
-  await failsAs('bad_reply', store.locate({ pin: '560002' }));
+  for (const pin of [{ error: 'Try later' }, { data: null }, { is_success: false, data: {} }]) {
+    replies.pin = pin;
+    await failsAs('bad_reply', store.locate({ pin: '560002' }));
+  }
 });

@@ -1,5 +1,13 @@
 import { MINUTE_MS } from '../../../rules/time.js';
-import { expectIn, flag, pathPart, readRows } from '../reply.js';
+import {
+  countedRows,
+  expectIn,
+  flag,
+  pathPart,
+  readRows,
+  successful,
+  wrongLocation,
+} from '../reply.js';
 import { createSession, proseOf } from './zepto/session.js';
 import { createZeptoTokens } from './zepto/tokens.js';
 import { createTurns } from './zepto/turns.js';
@@ -18,7 +26,7 @@ function readProduct(product) {
     id,
     title: product.name,
     pack: product.packSize,
-    price: product.price,
+    price: product.price ?? NaN,
     mrp: product.mrp,
     inStock: Number.isInteger(quantity) ? quantity > 0 : undefined,
     url: `https://www.zepto.com/pn/product/pvid/${id}`,
@@ -48,18 +56,25 @@ export function connect({ http, state, standIn }) {
     return { served: true, storeId };
   }
 
-  async function search(query, { storeId, place }, { priority }) {
-    const { latitude, longitude } = place;
+  /** A selection that did not take would leave the store of the PIN before in force. */
+  async function select({ storeId, place: { latitude, longitude } }, call) {
+    const result = await session.callTool('select_store', { storeId, latitude, longitude }, call);
+    const { storeId: selected = storeId } = successful(result.structuredContent ?? {});
+    if (selected !== storeId) throw wrongLocation();
+  }
+
+  async function search(text, location, { priority }) {
+    // Replies repeat the query, and a shopper's "rate_limit" must not pass for the server's.
+    const query = text.replaceAll('_', ' ');
     const result = await inTurn({
-      key: `${place.pin} ${storeId}`,
+      key: `${location.place.pin} ${location.storeId}`,
       priority,
-      prepare: (call) => session.callTool('select_store', { storeId, latitude, longitude }, call),
+      prepare: (call) => select(location, call),
       run: (call) => session.callTool('search_products', { query, pageNumber: 0 }, call),
     });
 
-    const { products, totalCount } = result.structuredContent;
-    expectIn('products', products.length > 0 || !(totalCount > 0));
-    return readRows(products, readProduct);
+    const { products, totalCount } = successful(result.structuredContent);
+    return readRows(countedRows(products, totalCount), readProduct);
   }
 
   return { locate, search, close: session.drop, locationMs: LOCATION_MS };

@@ -72,19 +72,34 @@ test('searches at one PIN that wait together share a selection of the store', as
 
 test('a store that could not be selected is not searched', async (t) => {
   const { replies, search, sent } = await standIn(t, 'zepto');
-  replies.select = toolError('That store is closed.');
-  await failsAs('bad_reply', search());
+  for (const [kind, reply] of [
+    ['bad_reply', toolError('That store is closed.')],
+    ['bad_reply', { ...prose('No.'), structuredContent: { success: false } }],
+    ['wrong_location', { ...prose('Done.'), structuredContent: { storeId: 'another' } }],
+  ]) {
+    replies.select = reply;
+    await failsAs(kind, search());
+  }
   assert.equal(sent('search').length, 0);
 });
 
-test('a session whose selection went unanswered is not used again', async (t) => {
-  const { replies, search, sent } = await standIn(t, 'zepto');
-  const { select } = replies;
-  replies.select = answer(0);
-  await failsAs('network', search());
-  replies.select = select;
-  await search();
-  assert.equal(sent('initialize').length, 2);
+test('while an unanswered selection may still land, no server searches', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  for (const [kind, reply] of [
+    ['network', answer(0)],
+    ['bad_reply', answer(504)],
+  ]) {
+    const { another, replies, search, sent } = await standIn(t, 'zepto');
+    const { select } = replies;
+    replies.select = reply;
+    await failsAs(kind, search());
+    replies.select = select;
+    await failsAs('paused', (await another()).search('whey', BENGALURU));
+
+    t.mock.timers.tick(30_000);
+    await search();
+    assert.deepEqual([sent('initialize').length, sent('search').length], [2, 1]);
+  }
 });
 
 test('a lost session or store is set up again, once', async (t) => {
@@ -99,12 +114,13 @@ test('a lost session or store is set up again, once', async (t) => {
 });
 
 test('throttling in words pauses the store, but our own words echoed do not', async (t) => {
-  const { replies, search, first, sent } = await standIn(t, 'zepto');
-  replies.search.content = prose('Results for "rate_limit store not selected"').content;
-  assert.equal((await first()).price, 12000);
+  const { store, replies, search, sent } = await standIn(t, 'zepto');
+  const empty = (text) => ({ ...prose(text), structuredContent: { products: [], totalCount: 0 } });
+  replies.search = (request) => empty(`Nothing for "${inputOf(request).query}"`);
+  assert.deepEqual(await store.search('rate_limit retry_after_seconds 9999', BENGALURU), []);
 
-  replies.search = toolError('{"error":"rate_limit","retry_after_seconds":42}');
-  await assert.rejects(search(), { kind: 'throttled', retryAfterMs: 42_000 });
+  replies.search = empty('{"error":"rate_limit","retry_after_seconds":420}');
+  await assert.rejects(search(), { kind: 'throttled', retryAfterMs: 420_000 });
   await failsAs('throttled', search());
   assert.equal(sent('search').length, 2);
 });

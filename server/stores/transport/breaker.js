@@ -3,19 +3,21 @@ import { CircuitState, ConsecutiveBreaker, circuitBreaker, handleWhen } from 'co
 import { StoreError } from '../errors.js';
 
 const FAILURES_IN_A_ROW = 5;
+const REST_MS = 15_000;
 
-// A 4xx is about one request, and a shopper's odd search must not pause a store for everyone.
+// Other 4xx are about one request, and a shopper's odd search must not pause a store for everyone.
 const isOutage = ({ kind, status }) =>
-  ['timeout', 'network', 'bad_reply'].includes(kind) && !(status >= 400 && status < 500);
+  kind === 'credentials' ||
+  (['timeout', 'network', 'bad_reply'].includes(kind) && !(status >= 400 && status < 500));
 
-/** Stops calling a store that keeps failing, and tries one call after `restMs`. */
-export function createBreaker(name, restMs) {
+/** Stops calling a store that keeps failing, and tries one call after a rest. */
+export function createBreaker(name) {
   const policy = circuitBreaker(handleWhen(isOutage), {
-    halfOpenAfter: restMs,
+    halfOpenAfter: REST_MS,
     breaker: new ConsecutiveBreaker(FAILURES_IN_A_ROW),
   });
   let restingUntil = 0;
-  policy.onBreak(() => (restingUntil = Date.now() + restMs));
+  policy.onBreak(() => (restingUntil = Date.now() + REST_MS));
 
   // Calls made during the trial fail at once; the library would hold them until it ends.
   function throwIfOpen() {

@@ -12,12 +12,17 @@ async function askInTurn(http, times, options) {
   return outcomes;
 }
 
-test('five failures in a row pause the store, HTML in place of JSON among them', async (t) => {
-  for (const answer of [answering(500), answering(200, {}, '<html>')]) {
+test('five failures in a row pause the store, HTML and a refused key among them', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  for (const [kind, answer] of [
+    ['bad_reply', answering(500)],
+    ['bad_reply', answering(200, {}, '<html>')],
+    ['credentials', answering(401)],
+  ]) {
     const heard = [];
     const onCall = ({ outcome }) => heard.push(outcome);
     const { http, calls } = await openStore(t, answer, { onCall });
-    const expected = [...Array(5).fill('bad_reply'), 'paused'];
+    const expected = [...Array(5).fill(kind), 'paused'];
     assert.deepEqual(await askInTurn(http, 6), expected);
     assert.deepEqual(heard, expected);
     assert.equal(await outcomeOf(http.reserve(1, 'shopper')), 'paused');
@@ -41,7 +46,7 @@ test('after its rest one call tries the store, and its success reopens the route
   assert.deepEqual(await askInTurn(http, 2), ['ok', 'ok']);
 });
 
-test('a 4xx, an accepted status and our own refusals do not count', async (t) => {
+test('another 4xx, an accepted status and our own refusals do not count', async (t) => {
   const odd = await openStore(t, answering(400));
   assert.equal((await askInTurn(odd.http, 8)).at(-1), 'bad_reply');
 

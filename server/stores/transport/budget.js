@@ -9,7 +9,11 @@ import { SHOPPER_WAIT_MS, createLedger } from './ledger.js';
 const BACKGROUND_WAIT_MS = 60_000;
 // About as many as the default budget can serve in that time.
 const MIN_BACKGROUND_QUEUE = 10;
-const PAUSE_REASONS = { blocked: 'refused us', throttled: 'asked us to slow down' };
+const PAUSE_REASONS = {
+  blocked: 'refused us',
+  throttled: 'asked us to slow down',
+  paused: 'left a call unanswered',
+};
 
 /**
  * One store's request budget, and the pauses it has asked for, shared through the database.

@@ -8,7 +8,6 @@ import { createWire } from './wire.js';
 
 // Longer than a comparison waits, so that a late answer can still fill the cache.
 const DEADLINE_MS = 10_000;
-const BREAKER_REST_MS = 15_000;
 const MAX_BYTES = 8 * 1024 * 1024;
 const MAX_REDIRECTS = 3;
 
@@ -46,11 +45,11 @@ export function createStoreHttp({
   db,
   onCall,
   deadlineMs = DEADLINE_MS,
-  breakerRestMs = BREAKER_REST_MS,
+  maxBytes = MAX_BYTES,
 }) {
-  const wire = createWire({ origin, deadlineMs });
+  const wire = createWire({ origin, deadlineMs, maxBytes });
   const budget = createBudget({ storeId, budget: limits, origin, db });
-  const breaker = createBreaker(storeName(storeId), breakerRestMs);
+  const breaker = createBreaker(storeName(storeId));
 
   const report = (error, ms) =>
     onCall?.({ storeId, outcome: error ? (error.kind ?? 'cancelled') : 'ok', ms });
@@ -94,13 +93,12 @@ export function createStoreHttp({
 
   /**
    * Gives `{ status, headers, text, json() }` for a 200 or a status in `accept`, and throws a
-   * StoreError otherwise. Header names are in lower case. Each redirect is a call of its own; with
-   * `redirect: 'manual'` none is followed, and those in `accept` are handed back.
+   * StoreError otherwise. Header names are in lower case. Each redirect is a call of its own,
+   * unless its status is in `accept`: then it is handed back.
    */
   async function request(address, options = {}) {
-    const { json, accept = [], maxBytes = MAX_BYTES, signal } = options;
-    const follows = (status) =>
-      isRedirect(status) && options.redirect !== 'manual' && !accept.includes(status);
+    const { json, accept = [], signal } = options;
+    const follows = (status) => isRedirect(status) && !accept.includes(status);
     const isAccepted = (status) => status === 200 || accept.includes(status) || follows(status);
 
     const body = json === undefined ? options.body?.toString() : JSON.stringify(json);
@@ -115,7 +113,6 @@ export function createStoreHttp({
         ...lowerCased(options.headers),
       },
       body,
-      maxBytes,
       signal,
     };
     for (let hops = 0; hops <= MAX_REDIRECTS; hops += 1) {
@@ -155,6 +152,9 @@ export function createStoreHttp({
 
     /** Leaves the store alone when it asks for that in a reply's body, for `ms` if it said. */
     slowDown: (ms) => pause('throttled', throttlePause(ms)),
+
+    /** Holds back every server's calls for `ms`, while one that went unanswered may still land. */
+    rest: (ms) => pause('paused', ms),
 
     async close() {
       budget.close();

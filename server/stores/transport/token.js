@@ -1,4 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
 import { MINUTE_MS } from '../../../rules/time.js';
 import { StoreError } from '../errors.js';
 
@@ -9,18 +8,15 @@ const REFUSED = { kind: 'credentials', message: 'The store keeps refusing its ow
 /** One setback may be retried at once. After that the wait doubles, up to a minute. */
 const backOffMs = (count) => (count < 2 ? 0 : Math.min(MINUTE_MS, 2 ** (count - 1) * 1000));
 
-// Shoppers wait for the one fetch, so it must never sit in the background queue.
-const urgent = (arg) => (arg?.priority === 'background' ? { ...arg, priority: 'shopper' } : arg);
-
 /**
  * A token that is fetched once for all requests and servers, and renewed shortly before it expires.
- * `fetchToken(...args)` gives `{ value, ttlMs }`.
+ * `fetchToken()` gives `{ value, ttlMs }`. Shoppers wait for it, so it must ask at their priority.
  */
 export function createTokenCache({ state, key, fetchToken }) {
   const setbackKey = `${key}:setbacks`;
   let current, refused, loading;
 
-  const isRefused = (token) => token !== undefined && isDeepStrictEqual(token.value, refused);
+  const isRefused = (token) => token !== undefined && token.value === refused;
   const isUsable = (token) => token?.renewAt > Date.now() && !isRefused(token);
 
   const noteSetback = (previous, { kind, message }) => {
@@ -29,7 +25,7 @@ export function createTokenCache({ state, key, fetchToken }) {
     return state.set(setbackKey, setback, { ttlMs: SETBACK_MEMORY_MS });
   };
 
-  async function renew(args) {
+  async function renew() {
     const stored = await state.get(key);
     if (isUsable(stored)) return stored;
 
@@ -39,7 +35,7 @@ export function createTokenCache({ state, key, fetchToken }) {
 
     let fetched;
     try {
-      fetched = await fetchToken(...args.map(urgent));
+      fetched = await fetchToken();
     } catch (error) {
       if (error instanceof StoreError && !NOT_SENT.includes(error.kind)) {
         await noteSetback(setback, error);
@@ -55,11 +51,11 @@ export function createTokenCache({ state, key, fetchToken }) {
     return token;
   }
 
-  async function load(args) {
+  async function load() {
     const stored = await state.get(key);
     if (isUsable(stored)) return stored;
     try {
-      return await state.withLease(key, () => renew(args));
+      return await state.withLease(key, renew);
     } catch (cause) {
       if (!['LEASE_TIMEOUT', 'LEASE_LOST'].includes(cause.code)) throw cause;
       throw new StoreError('busy', 'Another server is still fetching the token', { cause });
@@ -67,9 +63,9 @@ export function createTokenCache({ state, key, fetchToken }) {
   }
 
   return {
-    async get(...args) {
+    async get() {
       if (isUsable(current)) return current.value;
-      loading ??= load(args)
+      loading ??= load()
         .then((token) => (current = token))
         .finally(() => (loading = undefined));
       return (await loading).value;
@@ -77,7 +73,7 @@ export function createTokenCache({ state, key, fetchToken }) {
 
     /** Marks a token that the store refused. One that has been replaced already changes nothing. */
     invalidate(value) {
-      if (!isDeepStrictEqual(current?.value, value)) return;
+      if (current?.value !== value) return;
       refused = value;
       current = undefined;
     },

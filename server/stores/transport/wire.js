@@ -14,8 +14,9 @@ const DECOMPRESSORS = new Map([
   ['br', createBrotliDecompress],
 ]);
 
-async function readBody({ headers, body }, maxBytes, host) {
-  const decompress = DECOMPRESSORS.get(headers['content-encoding']);
+async function readBody({ statusCode, headers, body }, maxBytes, host) {
+  const isEmpty = statusCode === 204 || headers['content-length'] === '0';
+  const decompress = !isEmpty && DECOMPRESSORS.get(headers['content-encoding']);
   // An error in either stream surfaces in the loop below.
   const stream = decompress ? pipeline(body, decompress(), () => {}) : body;
   const chunks = [];
@@ -31,7 +32,7 @@ async function readBody({ headers, body }, maxBytes, host) {
 }
 
 /** Single HTTP exchanges over kept connections, each with a deadline and a size limit. */
-export function createWire({ origin, deadlineMs }) {
+export function createWire({ origin, deadlineMs, maxBytes }) {
   if (origin && !LOOPBACK_HOSTS.includes(new URL(origin).hostname)) {
     throw new TypeError('A stand-in for a store must be on the loopback interface');
   }
@@ -39,7 +40,7 @@ export function createWire({ origin, deadlineMs }) {
 
   return {
     /** `screen({ status, headers })` may throw to end the exchange before its body is read. */
-    async exchange({ url, method, headers, body, maxBytes, signal }, screen) {
+    async exchange({ url, method, headers, body, signal }, screen) {
       const stop = new AbortController();
       const timer = setTimeout(() => stop.abort(), deadlineMs);
       let response;

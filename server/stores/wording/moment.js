@@ -47,7 +47,8 @@ function readIso({ date, clock, zone }, now) {
 
 function readTimed({ day, from, until }, now) {
   const minutes = clockMinutes(until);
-  const endsAfterMidnight = from?.endsWith('pm') && until.endsWith('am') && minutes < 12 * 60;
+  const endsAfterMidnight =
+    from && !from.endsWith('am') && clockMinutes(from) > minutes && minutes < 12 * 60;
   return promiseAt(
     day === undefined ? istDay(now) : readDay(day, now),
     minutes + (endsAfterMidnight ? DAY_MINUTES : 0),

@@ -25,7 +25,7 @@ export function assertHas(listing, fields) {
 }
 
 /** Serves a script on the loopback interface, and records each request with its reply's `name`. */
-export async function serveScript(t, script) {
+async function serveScript(t, script) {
   const requests = [];
   const server = createServer(async (incoming, response) => {
     const { method, headers } = incoming;

@@ -11,11 +11,17 @@ import { MCP_URL } from './addresses.js';
 const READ_TOOLS = ['get_location_serviceability', 'select_store', 'search_products'];
 // A little over the deadline of one request, which normally ends a call first.
 const TIMEOUT = { timeout: 11_000 };
+const SETTLE_MS = 30_000;
+const GATEWAY_STATUSES = [502, 504];
 const SHOPPER = { priority: 'shopper' };
 const [, name, version] = /^(.+?)\/(\S+)/.exec(USER_AGENT);
 
 /** The server has forgotten the session or its store. Starting again may work. */
 const lostSession = () => Object.assign(badReply('Zepto lost the session.'), { lostSession: true });
+
+/** We or a gateway gave up on the call, and Zepto may still act on it. */
+export const mayStillLand = (error) =>
+  ['timeout', 'network'].includes(error?.kind) || GATEWAY_STATUSES.includes(error?.status);
 
 /** A result's prose. It carries instructions meant for a chat model, so it goes no further. */
 export const proseOf = (result) => result.content.map(({ text }) => text ?? '').join('\n');
@@ -89,10 +95,14 @@ export function createSession({ http, tokens }) {
     tickets.push(call);
     const result = await client
       .callTool({ name: tool, arguments: input }, undefined, TIMEOUT)
-      .catch(explain);
+      .catch(explain)
+      .catch(async (error) => {
+        // The selection may belong to the account, so a late one could move another PIN's search.
+        if (tool !== 'search_products' && mayStillLand(error)) await http.rest(SETTLE_MS);
+        throw error;
+      });
 
-    // The prose of a search repeats the shopper's words, which must not pass for the server's.
-    if (result.isError || !result.structuredContent?.products) {
+    if (result.isError || !(result.structuredContent?.products?.length > 0)) {
       await screen(`${proseOf(result)} ${JSON.stringify(result.structuredContent)}`);
     }
     if (result.isError) throw badReply(`Zepto's ${tool} reported an error.`);

@@ -1,7 +1,7 @@
 import { StoreError } from '../../errors.js';
+import { mayStillLand } from './session.js';
 
 const LEASE = 'zepto:store';
-const UNANSWERED = ['timeout', 'network'];
 
 /**
  * Zepto's server holds one selected store for all our PINs and servers, so calls go in turns under
@@ -19,7 +19,7 @@ export function createTurns({ http, state, session }) {
         : Promise.allSettled(tasks.map((task) => task.run(task.call))),
     );
     // A call that we gave up on may still land, and must not change the store of a later turn.
-    const spoilt = ({ reason }) => reason?.lostSession || UNANSWERED.includes(reason?.kind);
+    const spoilt = ({ reason }) => reason?.lostSession || mayStillLand(reason);
     if (outcomes.some(spoilt)) await session.drop();
     return outcomes;
   }

@@ -26,6 +26,8 @@ export async function openClient(t, { db, ...options }) {
     storeId: 'apollo',
     hosts: ['shop.invalid', 'images.invalid'],
     budget: GENEROUS,
+    // No test but those of the deadline may meet it, however slow the machine.
+    deadlineMs: 120_000,
     db: db ?? (await testDatabase(t)),
     ...options,
   });
