@@ -1,6 +1,6 @@
 import Database from 'better-sqlite3';
-import { readingsOf } from './query.js';
-import { rank } from './ranking.js';
+import { readingsOf, withBrandSlip } from './query.js';
+import { fitsUnits, rank } from './ranking.js';
 import { createSpelling } from './spelling.js';
 
 // Ranking every match of "vi" would take too long, so only the first of each kind are ranked.
@@ -24,15 +24,19 @@ const quoted = (word) => `"${word.replaceAll('"', '""')}"`;
  * shopper's text is never syntax.
  */
 function expression(terms, spelling, { wholeWords = false, leading = false } = {}) {
-  const groups = terms.map(({ word, prefix, corrections }, index) => {
+  const groups = terms.map(({ word, prefix, synonyms, corrections }, index) => {
+    const others = [...synonyms, ...corrections].filter(spelling.has);
     const mark = leading && index === 0 ? LEAD : '';
     const spelt = (words) => words.map((each) => quoted(mark + each));
-    if (!prefix || wholeWords) return spelt([word, ...corrections].filter(spelling.has));
+    if (!prefix || wholeWords) return spelt(spelling.has(word) ? [word, ...others] : others);
+    const starred = (starts) => spelt(starts).map((start) => `${start}*`);
+    // Single letters have no index of their own, which would slow the build by a tenth.
+    if (word.length === 1) return [...starred(spelling.startsOf(word)), ...spelt(others)];
     // FTS5 reads every row of a prefix that it has no index for, but whole words only as needed.
-    const completions = word.length > 1 && spelling.completions(word);
+    const completions = spelling.completions(word);
     const isIndexed = mark.length + word.length <= LONGEST_INDEXED_PREFIX;
-    const useStar = !completions || completions.length > (isIndexed ? 1 : MAX_COMPLETIONS);
-    return [...(useStar ? [`${quoted(mark + word)}*`] : spelt(completions)), ...spelt(corrections)];
+    const useStar = completions.length > (isIndexed ? 1 : MAX_COMPLETIONS);
+    return [...(useStar ? starred([word]) : spelt(completions)), ...spelt(others)];
   });
   if (groups.some((group) => group.length === 0)) return undefined;
   return groups.map((group) => `(${group.join(' OR ')})`).join(' AND ');
@@ -42,7 +46,7 @@ function expression(terms, spelling, { wholeWords = false, leading = false } = {
 export function createSearchIndex() {
   const db = new Database(':memory:');
   db.exec(`create virtual table products using fts5(
-    words, content='', detail=none, columnsize=0, prefix='1 2 3',
+    words, content='', detail=none, columnsize=0, prefix='2 3',
     tokenize="ascii tokenchars '.${LEAD}'")`);
   const insert = db.prepare('insert into products (rowid, words) values (?, ?)');
   const remove = db.prepare(
@@ -67,13 +71,10 @@ export function createSearchIndex() {
     }
   });
 
-  /** The first `count` matches or more. Their order does not depend on `count`, so pages agree. */
-  function matches(terms, widest, count, shelf) {
-    const toEntries = (ranks) =>
-      ranks.map((at) => shelf.entries[at]).filter((entry) => !shelf.isMerged(entry));
+  /** The matches to rank: the first of all, and of a crowd also the first of each better kind. */
+  function poolOf(terms, widest) {
     const pool = new Set(select.all(widest, RANKED_A_KIND));
-    if (pool.size < RANKED_A_KIND) return rank(toEntries([...pool]), terms);
-
+    if (pool.size < RANKED_A_KIND) return pool;
     const narrower = new Set([
       expression(terms, spelling, { wholeWords: true }),
       expression(terms, spelling, { leading: true }),
@@ -82,8 +83,27 @@ export function createSearchIndex() {
     narrower.delete(widest);
     narrower.delete(undefined);
     for (const query of narrower) for (const at of select.all(query, RANKED_A_KIND)) pool.add(at);
-    const ranked = rank(toEntries([...pool]), terms);
-    if (ranked.length >= count) return ranked;
+    return pool;
+  }
+
+  /** The first `count` matches or more. Their order does not depend on `count`, so pages agree. */
+  function matches(terms, widest, count, shelf) {
+    const toEntries = (ranks) =>
+      [...ranks]
+        .map((at) => shelf.entries[at])
+        .filter((entry) => !shelf.isMerged(entry) && fitsUnits(entry, terms));
+    const pool = poolOf(terms, widest);
+    if (pool.size === 0) return [];
+    const isCrowd = pool.size >= RANKED_A_KIND;
+
+    const start = ` ${terms[0].word} `;
+    const leadsAName = [...pool].some((at) => shelf.entries[at].words.startsWith(start));
+    const slipped = isCrowd || leadsAName ? undefined : withBrandSlip(terms, spelling);
+    const byBrand = slipped && expression(slipped, spelling, { leading: true, wholeWords: true });
+    if (byBrand) for (const at of select.all(byBrand, RANKED_A_KIND)) pool.add(at);
+
+    const ranked = rank(toEntries(pool), slipped ?? terms);
+    if (!isCrowd || ranked.length >= count) return ranked;
     const rest = select.all(widest, MAX_RESULTS).filter((at) => !pool.has(at));
     return [...ranked, ...toEntries(rest)];
   }

@@ -12,6 +12,16 @@ const TITLES = [
   'Zorvita Vitamin B1 60 Tablets',
   'Zorvita Vitamin B12 60 Tablets',
   'Zorvita Vitamin C 60 Tablets',
+  'Zorvita Magnesium Syrup 200 ml',
+  'Zorvita Magnesium 200 Tablet 10s',
+  'Zorvita Magnesium 200 mg 30 Tablets',
+  'Zorvita Turmeric 60 Capsules',
+  'Zorvita Milk Face Wash 100 ml',
+  'Zorvita Rose Face Wash 100 ml',
+  'Zorvita Rose Face Wash 200 ml',
+  'Zorvita Sandalwood Face Wash 100 ml',
+  'Bolve Care Zinc 60 Tablets',
+  'Zorvita Olvera Care Lotion 100 ml',
   ...Array.from({ length: 300 }, (_, n) => `Quelmora Zinc ${n + 1} mg 60 Tablets`),
 ];
 
@@ -38,6 +48,18 @@ test('search', async (t) => {
       quelmorazinc: /^Quelmora Zinc/,
       kuelmora: /^Quelmora/,
       quelmurra: /^Quelmora/,
+      kuelmoraa: /^Quelmora/,
+      'zorvita mlk': /^Zorvita Milk/,
+      'zorvita facewsh': /Face Wash/,
+      chyavanprsh: /Chyawanprash/,
+      'dolo 650mg': /^Dolo 650/,
+      'ON whey': /^Optimum Nutrition/,
+      'zorvita haldi': /^Zorvita Turmeric/,
+      'zorvita vitamin d': /^Zorvita Vitamin D3/,
+      'डोलो ६५०': /^Dolo 650/,
+      च्यवनप्राश: /Chyawanprash/,
+      'zorvita विटामिन डी': /^Zorvita Vitamin D3/,
+      'dolo 💊': /^Dolo/,
     };
     for (const [text, name] of Object.entries(expected))
       assert.match(names(text)[0] ?? '', name, text);
@@ -48,6 +70,36 @@ test('search', async (t) => {
       assert.ok(names(text).includes('Dolo 650 Tablet'), text);
     }
     assert.match(names('paracetamol 156.25')[0], /^Dolo/);
+  });
+
+  await t.test('puts a main ingredient above a lesser one, and Glucon-D below vitamin D', () => {
+    const isBefore = (text, first, second) => {
+      const [at, laterAt] = [first, second].map((name) =>
+        names(text).findIndex((other) => other.startsWith(name)),
+      );
+      assert.ok(at >= 0 && at < laterAt, text);
+    };
+    isBefore('ashwagandha', 'Zorvita Ash', 'Dabur Chyawanprash');
+    isBefore('vitamin c', 'Limcee', 'Zorvita Vitamin C');
+    isBefore('vitamin d', 'Shelcal', 'Glucon-D');
+  });
+
+  await t.test('shows one pack of each line before further packs', () => {
+    const scents = names('zorvita face wash').map((name) => name.split(' ')[1]);
+    assert.deepEqual(scents, ['Milk', 'Rose', 'Sandalwood', 'Rose']);
+  });
+
+  await t.test('sees a mistyped brand that begins another word, but bends no brand', () => {
+    assert.match(names('olve care')[0], /^Bolve Care/);
+    assert.match(names('olve care')[1], /Olvera Care/);
+    assert.deepEqual(names('bolve care'), ['Bolve Care Zinc Tablets']);
+  });
+
+  await t.test('finds a strength in mg with or without its unit, and in no other unit', () => {
+    const found = names('zorvita magnesium 200mg');
+    assert.equal(found.length, 2);
+    assert.match(found[0], /200 mg/);
+    assert.match(found[1], /200 Tablet/);
   });
 
   await t.test('never bends a number or the letter of a vitamin', () => {

@@ -1,53 +1,84 @@
 import { distance } from 'fastest-levenshtein';
+import { standardSpelling } from '../../matching/searchWords.js';
+import { consonantsOf, soundOf } from './sound.js';
 
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 const MAX_CORRECTIONS = 16;
+// "mlk" is milk, and not "ml".
+const SHORTEST_CORRECTION = 3;
 const TWO_SLIPS_FROM_LENGTH = 7;
 const PREFIX_SLIP_FROM_LENGTH = 5;
+const LETTERS_A_WRONG_VOWEL = 3;
 
 /** Every text that is one dropped, swapped, changed or added letter away. */
-function* oneSlipFrom(word) {
+function oneSlipFrom(word) {
+  const slips = [];
   for (let at = 0; at <= word.length; at++) {
     const before = word.slice(0, at);
     const after = word.slice(at);
-    if (after) yield before + after.slice(1);
-    if (after.length > 1) yield before + after[1] + after[0] + after.slice(2);
+    const rest = after.slice(1);
+    if (after) slips.push(before + rest);
+    if (rest) slips.push(before + after[1] + after[0] + after.slice(2));
     for (const letter of LETTERS) {
-      yield before + letter + after;
-      if (after) yield before + letter + after.slice(1);
+      slips.push(before + letter + after);
+      if (after) slips.push(before + letter + rest);
     }
   }
+  return slips;
+}
+
+function file(groups, key, word) {
+  if (groups.has(key)) groups.get(key).push(word);
+  else groups.set(key, [word]);
 }
 
 /** The catalogue's words, and the ones that a mistyped word may stand for. */
 export function createSpelling() {
-  const uses = new Map();
+  const known = new Map();
   const byStart = new Map();
-  const commonest = (words) =>
-    [...new Set(words)].sort((a, b) => uses.get(b) - uses.get(a)).slice(0, MAX_CORRECTIONS);
+  // Few queries need sounds, so a word is filed by its sound only when one does.
+  const byConsonants = new Map();
+  const unsounded = [];
   const startingLike = (word) => byStart.get(word.slice(0, 2)) ?? [];
 
+  /** The commonest of these that a product has, as they are or in their standard spellings. */
+  function asCorrections(words) {
+    const found = new Set();
+    for (const word of words) {
+      if (word.length < SHORTEST_CORRECTION) continue;
+      const standard = standardSpelling(word);
+      if (known.has(word)) found.add(word);
+      if (standard !== word && known.has(standard)) found.add(standard);
+    }
+    const usesOf = (word) => known.get(word).uses;
+    return [...found].sort((a, b) => usesOf(b) - usesOf(a)).slice(0, MAX_CORRECTIONS);
+  }
+
   function add(word) {
-    const count = uses.get(word) ?? 0;
-    uses.set(word, count + 1);
-    if (count > 0 || /\d/.test(word)) return;
-    const start = word.slice(0, 2);
-    if (!byStart.has(start)) byStart.set(start, []);
-    byStart.get(start).push(word);
+    known.set(word, { uses: 1 });
+    if (/\d/.test(word)) return;
+    file(byStart, word.slice(0, 2), word);
+    unsounded.push(word);
   }
 
   return {
-    has: (word) => uses.has(word),
+    has: (word) => known.has(word),
     /** The known words that begin with a prefix of two letters or more. */
     completions: (prefix) => startingLike(prefix).filter((word) => word.startsWith(prefix)),
+    /** The two-letter beginnings of the known words that begin with this letter. */
+    startsOf: (letter) =>
+      [...byStart.keys()].filter((start) => start.length === 2 && start[0] === letter),
 
     learn(text) {
-      for (const word of text.split(' ')) if (word) add(word);
+      for (const word of text.split(' ')) {
+        const seen = known.get(word);
+        if (seen) seen.uses += 1;
+        else if (word) add(word);
+      }
     },
 
     /** Known words one slip away. */
-    near: (word) =>
-      commonest([...oneSlipFrom(word)].filter((other) => other !== word && uses.has(other))),
+    near: (word) => asCorrections(oneSlipFrom(word)).filter((other) => other !== word),
 
     /** Known words two slips from a long word, or that begin one slip from an unfinished one. */
     far(word) {
@@ -59,7 +90,19 @@ export function createSpelling() {
           distance(word, other) <= 2) ||
         (other.length > length &&
           [length, length + 1].some((end) => distance(word, other.slice(0, end)) <= 1));
-      return commonest(startingLike(word).filter(isClose));
+      return asCorrections(startingLike(word).filter(isClose));
+    },
+
+    /** The known words that sound most like this one, which may be in Hindi's script. */
+    alike(word) {
+      for (const other of unsounded.splice(0)) {
+        file(byConsonants, consonantsOf(soundOf(other)), other);
+      }
+      const sound = soundOf(word);
+      const others = byConsonants.get(consonantsOf(sound)) ?? [];
+      const gaps = others.map((other) => distance(sound, soundOf(other)));
+      const least = Math.min(...gaps, Math.floor(sound.length / LETTERS_A_WRONG_VOWEL));
+      return asCorrections(others.filter((_, at) => gaps[at] === least));
     },
   };
 }

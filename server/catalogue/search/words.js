@@ -1,5 +1,5 @@
 /* An entry's words are kept as one string, with a space before and after each: " dolo 650 ". */
-import { searchWords } from '../../matching/index.js';
+import { compoundsIn, searchWords } from '../../matching/searchWords.js';
 
 const MAX_LENGTH = 400;
 const COUNT_SUFFIX = /(?<=\d)\s?s\b/gi;
@@ -11,12 +11,14 @@ export const nameWords = (name) => ` ${[...new Set(wordsOf(name))].join(' ')} `;
 
 /**
  * The words of `texts` that are not among `known`. Each is also kept as it was spelt, since a typo
- * or a prefix of "ashvagandha" or "MuscleBlaze" is not one of their standard forms.
+ * or a prefix of "ashvagandha" or "facewash" is not one of their standard forms.
  */
 export function furtherWords(known, texts) {
   const text = texts.join(', ');
   const spelt = text.toLowerCase().match(/(?<!&)\b[a-z]{4,}/g) ?? [];
-  return [...new Set([...wordsOf(text), ...spelt])].filter((word) => !known.includes(` ${word} `));
+  const words = wordsOf(text);
+  const all = new Set([...words, ...spelt, ...compoundsIn(words)]);
+  return [...all].filter((word) => !known.includes(` ${word} `));
 }
 
 /** `known` with those of `words` that it lacks, as far as there is room. */
