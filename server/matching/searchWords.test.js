@@ -28,5 +28,5 @@ test('prefixes, decimals and other scripts are kept as typed', () => {
 });
 
 test('a K that is no thousand is left alone', () => {
-  assert.deepEqual(searchWords('D3K 2.5k 1kg'), ['d3', 'k', '2.5', 'k', '1', 'kg']);
+  assert.deepEqual(searchWords('1kg D3K 2.5k'), ['1', 'kg', 'd3', 'k', '2.5', 'k']);
 });
