@@ -5,7 +5,7 @@ const MAY_NEED_CARE = /[^ -~]| {2}/;
 /** Stores' text on one line, with nothing that a terminal or PostgreSQL would act on. */
 export function plainText(text) {
   if (!MAY_NEED_CARE.test(text)) return text.trim();
-  return text.replace(TERMINAL_CODES, '').replace(UNPRINTABLE, ' ').trim();
+  return text.replace(TERMINAL_CODES, '').replace(UNPRINTABLE, ' ').trim().normalize();
 }
 
 /** The three fields that describe a listing, as they are stored and compared. */

@@ -27,6 +27,13 @@ test("two stores' wordings of one pack are offers of the starter product", async
   assert.deepEqual([row.pins, row.deliveryText, row.fetchedAt], [['560'], 'today', NOW]);
 });
 
+test('an accent is one letter, however the file composes it', async (t) => {
+  const shop = await openShop(t);
+  const title = 'Avène Cleanance Gel 200 ml';
+  await shop.load({ 'apollo.csv': feed(`a1,${title.normalize('NFD')},1299`) });
+  assert.match((await shop.productOf('a1')).name, /^Av\u00e8ne /);
+});
+
 test('importing twice changes nothing, and old content never looks newer', async (t) => {
   const shop = await openShop(t);
   const first = { 'apollo.csv': feed(`a1,${DOLO_TITLE},30`) };

@@ -7,6 +7,8 @@ import { quote, refuse } from './refusal.js';
 const NOTHING = /^(?:|-+|–|n\/?a|#n\/a|nan|null|none|nil)$/i;
 const FOREIGN_CURRENCY = /[$€£¥₽]|^(?!INR|MRP)[A-Z]{3} ?\d|\d ?(?!INR|MRP)[A-Z]{3}$/;
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+?\d+$/i;
+// A group of thousands has three digits, so a comma before the last one or two is a decimal point.
+const DECIMAL_COMMA = /(?<![\d.,])(\d{1,3}(?:\.\d{3})+|\d+),(\d\d?)(?![\d.,])/;
 const YES = /^(?:y|yes|true|t|1)$/;
 const NO = /^(?:n|no|false|f|0)$/;
 const IN_STOCK = /^(?:instock|available|limited(?:stock|availability)?|lowstock)$/;
@@ -22,7 +24,10 @@ export const isScientific = (text) => SCIENTIFIC.test(text);
 /** Paise, or null for a blank. */
 export function readAmount(text, what) {
   if (isBlank(text)) return null;
-  const paise = parseRupees(text.normalize('NFKC'));
+  const pointed = text
+    .normalize('NFKC')
+    .replace(DECIMAL_COMMA, (_, whole, fraction) => `${whole.replaceAll('.', '')}.${fraction}`);
+  const paise = parseRupees(pointed);
   if (paise !== null) return paise;
   if (FOREIGN_CURRENCY.test(text)) {
     refuse('currency is not INR', `${what} ${quote(text)}`);
