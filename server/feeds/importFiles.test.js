@@ -28,10 +28,12 @@ test("two stores' wordings of one pack are offers of the starter product", async
 });
 
 test('an accent is one letter, however the file composes it', async (t) => {
-  const shop = await openShop(t);
-  const title = 'Avène Cleanance Gel 200 ml';
-  await shop.load({ 'apollo.csv': feed(`a1,${title.normalize('NFD')},1299`) });
-  assert.match((await shop.productOf('a1')).name, /^Av\u00e8ne /);
+  async function productId(form) {
+    const shop = await openShop(t);
+    await shop.load({ 'apollo.csv': feed('a1,Avène Cleanance Gel 200 ml,1299'.normalize(form)) });
+    return (await shop.productOf('a1')).id;
+  }
+  assert.equal(await productId('NFD'), await productId('NFC'));
 });
 
 test('importing twice changes nothing, and old content never looks newer', async (t) => {
