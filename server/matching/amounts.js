@@ -4,6 +4,10 @@ import * as units from './vocabulary/units.js';
 const BEFORE_A_BOAST = new Set(['to', 'up-to', 'standardized', 'removes', 'kills']);
 const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure', 'organic']);
 
+// A run of this many digits is a barcode or a stock number.
+const SHORTEST_CODE = 8;
+const DESCRIBING = new Set(['ingredient', 'claim', 'filler']);
+
 const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
 
 /**
@@ -20,7 +24,7 @@ function hasSuffix(tokens, at) {
   const [letters, form] = [tokens[at + 1], tokens[at + 2]];
   if (!form || !units.ALSO_SUFFIXES.has(letters.text)) return false;
   if (letters.glued && (letters.text === 'g' || letters.text === 'k')) return false;
-  if (form.term.group === 'dose') return form.term.word !== 'bar' && !form.text.endsWith('s');
+  if (form.term.group === 'dose') return form.term.word !== 'bar' && !form.isPlural;
   return /^(syrup|suspension)$/.test(form.term.word) && tokens[at].value > 5;
 }
 
@@ -48,7 +52,8 @@ function readMeasure(tokens, at, earlier) {
     return amountOf('per', value, unit, at - 1, to);
   }
   const subject = after?.text === 'of' ? tokens[to + 2] : after;
-  if (unit === 'g' && value < 100 && units.PER_SERVING.has(subject?.text)) {
+  const mostInServing = subject?.text.startsWith('carb') ? 300 : 99;
+  if (unit === 'g' && value <= mostInServing && units.PER_SERVING.has(subject?.text)) {
     return amountOf(subject.text === 'protein' ? 'protein' : 'noise', value, unit, at, to);
   }
   return amountOf('measure', value, fluid ? 'floz' : unit, at, to);
@@ -73,7 +78,9 @@ function readStrength(tokens, at) {
     return amountOf('strength', value, 'iu', at, at + 2);
   }
   const unit = units.STRENGTH_UNITS.get(next.text);
-  return unit ? amountOf('strength', value, unit, at, at + 1) : null;
+  if (!unit) return null;
+  const isPerMillilitre = tokens[at + 2]?.text === '/' && tokens[at + 3]?.text === 'ml';
+  return amountOf('strength', value, unit, at, isPerMillilitre ? at + 3 : at + 1);
 }
 
 function readCount(tokens, at) {
@@ -83,9 +90,9 @@ function readCount(tokens, at) {
   const marked =
     next.text === "'s" ||
     (next.text === 's' && next.glued) ||
-    (next.text === 'n' && isEdge(tokens[at + 2])) ||
-    (next.text === 'each' && isEdge(tokens[at + 2])) ||
-    units.PIECES.has(next.text);
+    (/^(n|each|veg)$/.test(next.text) && isEdge(tokens[at + 2])) ||
+    units.PIECES.has(next.text) ||
+    (units.PUFFS.has(next.text) && tokens.some(({ term }) => term.word === 'inhaler'));
   if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
   let to = at + 1;
   // A count that opens a clause may name its product again: ", 60 Fish Oil Capsules".
@@ -96,7 +103,7 @@ function readCount(tokens, at) {
 
 function isCountAdjective(token, opensClause) {
   if (!token || isCountable(token)) return false;
-  if (opensClause && token.term.kind === 'ingredient') return true;
+  if (opensClause && DESCRIBING.has(token.term.kind)) return !units.CONTAINERS.has(token.text);
   return units.COUNT_ADJECTIVES.has(token.text) || units.COUNT_ADJECTIVES.has(token.term.word);
 }
 
@@ -116,7 +123,23 @@ function readOther(tokens, at) {
   if (text === 'in' && (isNumber(then) || then?.text === 'one')) {
     return amountOf('noise', value, '', at, at + 2);
   }
-  if (text === 'sprays') return amountOf('noise', value, '', at, at + 1);
+  if (text === 'sprays' || (tokens[at + 1].glued && units.ORDINALS.has(text) && value < 10)) {
+    return amountOf('noise', value, '', at, at + 1);
+  }
+  if (text === '/' && units.ORDINALS.has(tokens[at + 3]?.text) && value === 1) {
+    return amountOf('noise', value, '', at, at + 3);
+  }
+  if (units.PERIODS.has(text) && units.COURSES.has(then?.text)) {
+    return amountOf('noise', value, '', at, at + 2);
+  }
+  const upper = text === 'to' ? at + 2 : at + 1;
+  if (
+    isNumber(tokens[upper]) &&
+    tokens[upper].value > value &&
+    units.AGES.has(tokens[upper + 1]?.text)
+  ) {
+    return amountOf('age', value, '', at, upper + 1);
+  }
   if (units.SERVINGS.has(text)) return amountOf('servings', value, '', at, at + 1);
   if (units.AGES.has(text)) return amountOf('age', value, '', at, at + 1);
   if (units.BOASTS.has(text) && isBoast(tokens, at)) return amountOf('noise', value, '', at, at);
@@ -148,6 +171,12 @@ function readNumber(tokens, at, earlier, isPackField) {
   const { value } = tokens[at];
   const before = tokens[at - 1]?.text;
   if (before === 'spf') return amountOf('spf', value, '', at - 1, at);
+  const spf = tokens[at + 1]?.text === '+' ? at + 2 : at + 1;
+  if (tokens[spf]?.text === 'spf' && !isNumber(tokens[spf + 1]))
+    return amountOf('spf', value, '', at, spf);
+  if (tokens[at].text.length >= SHORTEST_CODE && !tokens[at].text.includes(','))
+    return amountOf('noise', value, '', at, at);
+  if (before === 'ph') return amountOf('noise', value, '', at - 1, at);
   const amount =
     at + 1 < tokens.length &&
     !hasSuffix(tokens, at) &&
@@ -199,7 +228,8 @@ export function readAmounts(tokens, { isPackField = false } = {}) {
     for (let index = amount.from; index <= amount.to; index++) {
       // The "effervescent" of "20 effervescent tablets" still describes the product.
       const { kind, word } = tokens[index].term;
-      const describes = index > at && (kind === 'trait' || word === 'sugar-free');
+      const describes =
+        index > at && ((kind === 'trait' && amount.type !== 'noise') || word === 'sugar-free');
       if (!describes) tokens[index].amount = amount;
     }
     amounts.push(amount);

@@ -44,7 +44,9 @@ export function leadingBrand(tokens, { isNamed = false } = {}) {
   const lead = tokens[first];
   const listed = listedAt(tokens, first);
   const isGeneric = /ingredient|form/.test(lead?.term.kind) || !lead;
-  const isOwn = isOwnWord(lead) || (!isGeneric && (isNamed || isOwnWord(tokens[first + 1])));
+  const isNumbered = isNumber(tokens[first + 1]) && tokens[first + 1].glued;
+  const isOwn =
+    isOwnWord(lead) || (!isGeneric && (isNamed || isNumbered || isOwnWord(tokens[first + 1])));
   if (!listed && !isOwn && !(isNamed && lead)) {
     return { id: '', isListed: false, first, last: first - 1, next: first, suffixes: [] };
   }
@@ -61,6 +63,12 @@ export function leadingBrand(tokens, { isNamed = false } = {}) {
     const again = listedAt(tokens, isBreak(tokens[next]) ? next + 1 : next);
     if (again?.id === id) next = again.last + 1;
     else if (SUFFIXES.has(tokens[next].text)) suffixes.push(tokens[next++].text.replace(/s$/, ''));
+    else if (
+      tokens[next].text === 'and' &&
+      suffixes.length > 0 &&
+      SUFFIXES.has(tokens[next + 1]?.text)
+    )
+      next++;
     else break;
   }
   return { id, isListed: Boolean(listed), isOwn, first, last, next, suffixes };

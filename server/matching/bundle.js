@@ -1,5 +1,5 @@
-import { isPackAmount } from './name.js';
-import { isBreak } from './tokens.js';
+import { isPackAmount, isStrong } from './name.js';
+import { isBreak, isWord } from './tokens.js';
 import { setOf } from './vocabulary/list.js';
 
 const BUNDLE_WORDS = setOf('combo hamper');
@@ -10,29 +10,64 @@ const isSize = (amount) => amount?.type === 'measure' || amount?.type === 'count
 /** "Day Cream & Night Cream", but not "Face Pack & Mask" or "Oil & Honey Lotion". */
 function joinsForms(tokens, at) {
   const [before, { text }] = [tokens[at - 1], tokens[at]];
-  if (before?.term.kind !== 'form' || before.place !== 'head' || before.term.word === 'oil') {
-    return false;
-  }
+  if (before?.term.kind !== 'form' || before.term.word === 'oil') return false;
   if (text !== '+' && text !== 'and') return false;
   for (let next = at + 1; next < tokens.length && !isBreak(tokens[next]); next++) {
     const { kind, group } = tokens[next].term;
-    if (kind === 'form' && group !== 'portion')
-      return next > at + 1 && before.term.word !== 'sunscreen';
+    if (kind !== 'form' || group === 'portion') continue;
+    // Past the name, only a list of one kind of thing is sure: "…, Tea Mask & Clay Mask".
+    const isListed =
+      group === 'use' && tokens[next].term === before.term && isStrong(tokens[next - 1].term);
+    return (
+      next > at + 1 && before.term.word !== 'sunscreen' && (before.place === 'head' || isListed)
+    );
   }
   return false;
 }
 
-/** "1 kg with Free Shaker" and "1 kg & Acme Gainer". */
-function addsGift(tokens, at, brand) {
-  const [{ text }, next] = [tokens[at], tokens[at + 1]];
-  if (text !== 'free' && next?.text === 'free') {
-    return /coined|form/.test(tokens[at + 2]?.term.kind);
-  }
-  return text !== 'free' && next?.text === brand && isPackAmount(tokens[at - 1]);
+/** "1 kg with Free Shaker". */
+const addsGift = (tokens, at) =>
+  tokens[at].text !== 'free' &&
+  tokens[at + 1]?.text === 'free' &&
+  /coined|form/.test(tokens[at + 2]?.term.kind);
+
+/** "100 ml + Apricot Scrub": whatever is named after a size and a plus, though the title be cut off. */
+function addsProduct(tokens, at) {
+  const [before, { text }, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  if (text !== '+' || next?.amount) return false;
+  const last = isBreak(before) ? tokens[at - 2] : before;
+  if (!next) return isSize(last?.amount);
+  return (
+    isWord(next) &&
+    (isSize(last?.amount) ||
+      (last?.term.group === 'use' && !tokens[at].glued && next.term.kind !== 'form'))
+  );
 }
 
+/** "… & Acme Gainer": the brand comes again, so another of its products follows. */
+function repeatsBrand(tokens, at, brandWords) {
+  const isAfterProduct = (token) => token.term.kind === 'form' || isSize(token.amount);
+  const { text } = tokens[at];
+  return (
+    text !== 'free' &&
+    brandWords.length > 0 &&
+    brandWords.every((word, step) => tokens[at + 1 + step]?.text === word.text) &&
+    tokens.slice(Math.max(0, at - 2), at).some(isAfterProduct)
+  );
+}
+
+/** "100 ml and Honey Gel": a size ends one product, and another form comes before the next pause. */
+function continuesAfterSize(tokens, at) {
+  const before = isBreak(tokens[at - 1]) ? tokens[at - 2] : tokens[at - 1];
+  if (tokens[at].text !== 'and' || !isSize(before?.amount)) return false;
+  const end = tokens.findIndex((token, index) => index > at && isBreak(token));
+  return end < 0 || tokens.slice(at + 1, end).some(({ term }) => term.kind === 'form');
+}
+
+const ADDITIONS = [joinsForms, addsGift, addsProduct, continuesAfterSize];
+
 /** The sizes of the different products that one listing sells together, or null if it sells one. */
-export function readBundle({ tokens, amounts, brand, pack, packField }) {
+export function readBundle({ tokens, amounts, brandWords, pack, packField }) {
   let size = null;
   let isJoined = false;
   const isBundle = (token, at) => {
@@ -41,7 +76,7 @@ export function readBundle({ tokens, amounts, brand, pack, packField }) {
     if (JOINERS.has(text) && !amount) {
       const before = tokens[at - 1];
       isJoined ||= Boolean(size) && (text === '+' || isPackAmount(before) || isBreak(before));
-      return joinsForms(tokens, at) || addsGift(tokens, at, brand.id);
+      return ADDITIONS.some((adds) => adds(tokens, at)) || repeatsBrand(tokens, at, brandWords);
     }
     if (!isSize(amount) || amount.from !== at) return false;
     const isSecond = isJoined && size.to < at - 2;

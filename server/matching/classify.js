@@ -18,7 +18,7 @@ const firstOf = (signs, ids) => ids.find((id) => signs.has(id));
 function byIngredients(terms) {
   if (has(terms, 'multivitamin')) return 'vitamins';
   if (has(terms, 'gainer')) return 'fitness';
-  if (has(terms, 'whey', 'protein') && !has(terms, 'collagen')) return 'protein';
+  if (has(terms, 'whey', 'protein', 'plant-protein') && !has(terms, 'collagen')) return 'protein';
   const groups = terms.map(({ group }) => group).filter((group) => BY_INGREDIENT.has(group));
   return groups[0] === 'ayurveda' && groups[1] === 'minerals' ? 'minerals' : groups[0];
 }

@@ -1,8 +1,10 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
-import { isActive, isStrong, isTaste } from './name.js';
+import { drugOf, isActive, isOwnName, isStrong, isTaste } from './name.js';
+import { shareStrength } from './strength.js';
 import { DESCRIPTORS, PLAIN_BY_DEFAULT } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
-import { COMMONPLACES, PURPOSES } from './vocabulary/wording.js';
+import { GRADES } from './vocabulary/variants.js';
+import { COMMONPLACES, INDICATIONS, PURPOSES } from './vocabulary/wording.js';
 
 const DESCRIBING = setOf(DESCRIPTORS);
 const PLAIN = setOf(PLAIN_BY_DEFAULT);
@@ -11,11 +13,11 @@ const isNaming = (term) => term.kind !== 'claim' && term.kind !== 'trait';
 /** Whether a word is written apart, or run together with its neighbour, in the other name. */
 function isRespaced(a, at, b) {
   const text = a.spelt[at];
-  const whole = [b.brand, ...b.spelt];
+  const place = a.written.indexOf(text);
   return (
-    whole.includes((at > 0 ? a.spelt[at - 1] : a.brand) + text) ||
-    whole.includes(text + a.spelt[at + 1]) ||
-    whole.some((first, index) => first + whole[index + 1] === text)
+    b.written.includes(a.written[place - 1] + text) ||
+    b.written.includes(text + a.written[place + 1]) ||
+    b.written.some((first, index) => first + b.written[index + 1] === text)
   );
 }
 
@@ -49,6 +51,13 @@ function compareLabels(a, b, shared) {
   const allTheirs = [...theirs.filter(isTelling), ...unmatched(b.asides, a)];
   if (allOurs.length > 0 && allTheirs.length > 0)
     return doubt(`variant: ${against(allOurs, allTheirs)}`);
+  // Where only claims name a cosmetic, an unknown word further on may be its scent or its line.
+  const unknown = [...allOurs, ...allTheirs].filter(({ kind }) => kind === 'coined');
+  const isThin = a.isForSkin && shared.length > 0 && !shared.some(isNaming);
+  const otherLabels = allOurs.length > 0 ? theirs : ours;
+  if (unknown.length > 0 && (isThin || (otherLabels.length > 0 && !shared.some(isStrong)))) {
+    return doubt(`only one says ${list(unknown)}`);
+  }
   // After a name of its own or a herb, a nutrient or a use in brackets only explains that name.
   const isHerb = shared.some(({ group }) => group === 'ayurveda');
   const hasOwnName = isHerb || shared.some(({ kind }) => kind === 'coined');
@@ -56,7 +65,10 @@ function compareLabels(a, b, shared) {
     DESCRIBING.has(word) ||
     (isHerb && word === 'diabetic') ||
     (hasOwnName && kind === 'ingredient' && !/taste|flavour|skincare/.test(group));
-  const alone = [...ours, ...theirs].filter((term) => isNaming(term) && !explains(term));
+  const isGrade = ({ word }) => GRADES.has(word) && shareStrength(a, b);
+  const alone = [...ours, ...theirs].filter(
+    (term) => isNaming(term) && !explains(term) && !isGrade(term),
+  );
   return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
 }
 
@@ -74,6 +86,17 @@ function compareDescriptions(a, b, shared) {
   return apart ? doubt(`described with ${against(ours, theirs)}`) : null;
 }
 
+const isBare = ({ name, labels, asides }) => name.length + labels.length + asides.length === 0;
+
+/** "Saridon Headache Relief" is Saridon: a trade name needs no more, and a store adds what it is for. */
+function saysOnlyItsPurpose(a, b, missing, shared) {
+  if (a.isRange || !missing.flat().every(({ word }) => INDICATIONS.has(word))) return false;
+  return shared.length > 0 || isBare(a) || isBare(b);
+}
+
+/** "Okacet Cetirizine 10 mg" is Okacet 10: the strength is that of the one drug or vitamin named. */
+const namesItsDrug = (term, ours, theirs) => term === drugOf(ours) && !theirs.name.some(isStrong);
+
 /** One title may add claims to a name that both share, but two sets of claims are two lines. */
 function compareClaims(a, b, missing, shared) {
   const isMedicine = a.isMedicine && b.isMedicine && !shared.some(isStrong);
@@ -89,9 +112,11 @@ function compareClaims(a, b, missing, shared) {
   );
   if (ours.length > 0 && theirs.length > 0) return doubt(`line: ${against(ours, theirs)}`);
   const alone = [...ours, ...theirs];
-  const isExplained = a.isTradeName && alone.every(isActive);
+  const isExplained =
+    (a.isTradeName && alone.every(isActive)) || saysOnlyItsPurpose(a, b, missing, shared);
   const isAnchored =
     isExplained ||
+    (shared.length > 0 && alone.every(({ word }) => word === 'moisturising')) ||
     shared.some(({ group, word }) => group !== 'audience' && !COMMONPLACES.has(word));
   return alone.length > 0 && (!isAnchored || (isStrict && !isExplained))
     ? doubt(`only one says ${list(alone)}`)
@@ -101,13 +126,24 @@ function compareClaims(a, b, missing, shared) {
 /** What stands between the names of two listings of one brand: a finding, or null. */
 export function compareNames(a, b) {
   const shared = sharedBy(a, b);
-  const hasOwnName = a.isTradeName || shared.some((term) => term.kind === 'coined');
+  const hasOwnName = a.isTradeName || shared.some(isOwnName);
   const isPlain = shared.some(({ word }) => PLAIN.has(word));
   const isNeeded = (term) =>
     isNaming(term) &&
     !(hasOwnName && DESCRIBING.has(term.word)) &&
+    !(term.word === 'women' && a.isForSkin && b.isForSkin && shared.some(isStrong)) &&
     !(isPlain && term.word === 'unflavoured');
-  const [ours, theirs] = [missingFrom(b, a), missingFrom(a, b)];
+  const hasOneStrength = shareStrength(a, b);
+  const isOmega = a.words.includes('omega3') && b.words.includes('omega3');
+  const followsFromStrength = (term, own, other) =>
+    hasOneStrength &&
+    (GRADES.has(term.word) ||
+      (isOmega && term.word === 'fish-oil') ||
+      namesItsDrug(term, own, other));
+  const [ours, theirs] = [
+    missingFrom(b, a).filter((term) => !followsFromStrength(term, a, b)),
+    missingFrom(a, b).filter((term) => !followsFromStrength(term, b, a)),
+  ];
   const [needOurs, needTheirs] = [ours.filter(isNeeded), theirs.filter(isNeeded)];
   if (needOurs.length > 0 && needTheirs.length > 0) {
     const isFlavour = [...needOurs, ...needTheirs].every(isTaste);

@@ -1,7 +1,7 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
 import { setOf } from './vocabulary/list.js';
 
-const TRAIT_GROUPS = ['time', 'site', 'intake', 'grind', 'skin', 'container'];
+const TRAIT_GROUPS = ['time', 'site', 'intake', 'grind', 'injector', 'skin', 'container'];
 const FOR_THE_YOUNG = setOf('kids junior paediatric baby');
 const SOLD_BY_AUDIENCE = setOf('multivitamin protein');
 const FAMILY_DRINKS = setOf('nutrition drink');
@@ -11,6 +11,10 @@ const isYoung = ({ word }) => FOR_THE_YOUNG.has(word);
 
 /** Oily skin has products of its own, while one cream may be sold as for dry or sensitive skin. */
 function compareSkinTypes(ours, theirs) {
+  const isFor = (terms, type, not) => isIn({ word: type }, terms) && !isIn({ word: not }, terms);
+  const areOpposite = (one, other) => isFor(one, 'oily', 'dry') && isFor(other, 'dry', 'oily');
+  const overlap = ours.some((term) => isIn(term, theirs));
+  if (overlap && !areOpposite(ours, theirs) && !areOpposite(theirs, ours)) return null;
   const types = [...ours, ...theirs].map(({ word }) => word);
   if (types.includes('oily')) return conflict(`skin: ${against(ours, theirs)}`);
   return types.includes('sensitive') ? null : doubt(`skin: ${against(ours, theirs)}`);
@@ -18,10 +22,13 @@ function compareSkinTypes(ours, theirs) {
 
 function compareGroup(ours, theirs, group) {
   if (ours.length === 0 || theirs.length === 0) return null;
-  if (ours.some((term) => isIn(term, theirs))) return null;
   if (group === 'skin') return compareSkinTypes(ours, theirs);
+  if (ours.some((term) => isIn(term, theirs))) return null;
   return (group === 'container' ? doubt : conflict)(`variant: ${against(ours, theirs)}`);
 }
+
+/** "Oily Skin Cleanser" is named by its skin type, so the other listing must state one. */
+const isSkinTypeUnmet = (a, b) => a.isNamedBySkinType && inGroup(b.traits, 'skin').length === 0;
 
 /** Traits such as day and night, or jar and refill, mostly count only when both state them. */
 export function compareTraits(a, b) {
@@ -32,7 +39,10 @@ export function compareTraits(a, b) {
   }
   const isMedicine = a.isMedicine || b.isMedicine;
   const isForSkin = a.isForSkin || b.isForSkin;
-  const matters = ({ word }) =>
+  // A pen with a name of its own, such as FlexPen, need not be called a pen.
+  const hasOwnName = [a, b].every(({ name }) => name.some(({ kind }) => kind === 'coined'));
+  const matters = ({ word, group }) =>
+    (group === 'injector' && word !== 'vial' && !hasOwnName) ||
     word === 'night' ||
     word === 'crunchy' ||
     (word === 'day' && (isMedicine || !isForSkin)) ||
@@ -40,6 +50,8 @@ export function compareTraits(a, b) {
   const alone = [
     ...a.traits.filter((term) => matters(term) && !b.words.includes(term.word)),
     ...b.traits.filter((term) => matters(term) && !a.words.includes(term.word)),
+    ...(isSkinTypeUnmet(a, b) ? inGroup(a.traits, 'skin') : []),
+    ...(isSkinTypeUnmet(b, a) ? inGroup(b.traits, 'skin') : []),
   ];
   return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
 }

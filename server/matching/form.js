@@ -1,3 +1,7 @@
+import { termOf } from './lexicon.js';
+import { isTaste } from './name.js';
+import { comparePacks } from './pack.js';
+import { shareStrength } from './strength.js';
 import {
   ALSO_CALLED,
   FILLINGS,
@@ -8,6 +12,26 @@ import {
 } from './vocabulary/forms.js';
 
 const isForm = (term) => term.kind === 'form';
+
+const CREAMY_TASTE = termOf('creme', 'ingredient', 'taste');
+const isFood = ({ term, amount }) =>
+  term.group === 'protein' ||
+  term.word === 'gainer' ||
+  term.word === 'powder' ||
+  amount?.type === 'servings';
+
+/** The cream of "Banana Cream" is no form where the listing is of a food. */
+export function readCreamAsTaste(tokens) {
+  const cream = tokens.find(
+    ({ term }, at) => term.word === 'cream' && at > 0 && isTaste(tokens[at - 1].term),
+  );
+  if (
+    cream &&
+    tokens.some(isFood) &&
+    !tokens.some(({ term }) => term.group === 'use' || term.word === 'face' || term.word === 'body')
+  )
+    cream.term = CREAMY_TASTE;
+}
 
 /** Whether the listing is of something put on the skin, where "orange" is no flavour. */
 export function isForSkin(tokens) {
@@ -31,7 +55,10 @@ function wordsIn(terms, group) {
 
 /** `{ dose, uses, textures }`. The name's forms come first, then the pack field's, then the tail's. */
 export function readForm(tokens, packTerms, isCounted) {
-  const forms = tokens.filter((token) => isForm(token.term));
+  // Past the name, the oil of "with Jojoba Oil" is an ingredient.
+  const isAddedOil = ({ term, place }, at) =>
+    term.word === 'oil' && place !== 'head' && /ingredient|coined/.test(tokens[at - 1]?.term.kind);
+  const forms = tokens.filter((token, at) => isForm(token.term) && !isAddedOil(token, at));
   const named = forms.filter((token) => token.place === 'head').map((token) => token.term);
   const packed = packTerms.filter(isForm);
   const counted = forms.filter((token) => token.amount).map((token) => token.term);
@@ -63,6 +90,8 @@ const lacking = (words, other) => words.filter((word) => !says(other, word));
 
 function compareMissing(stated, silent) {
   const forms = formsOf(stated);
+  const isInjected = silent.traits.some(({ word }) => word === 'pen' || word === 'cartridge');
+  if (stated.form.dose === 'injection' && isInjected) return 'agree';
   if (stated.form.dose && silent.form.portion) return 'conflict';
   if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
     return stated.pack.size?.counted ? 'conflict' : 'doubt';
@@ -73,6 +102,7 @@ function compareMissing(stated, silent) {
       ? 'conflict'
       : 'doubt';
   }
+  if (stated.form.uses.includes('sunscreen') && !silent.spf && !says(silent, 'sun')) return 'doubt';
   const hasName = silent.name.some((term) => term.kind === 'coined' || term.kind === 'claim');
   return forms.every((word) => IMPLIED_FORMS.has(word)) ||
     (hasName && !silent.isTradeName && !stated.form.dose)
@@ -87,10 +117,14 @@ function compareTextures(a, b) {
     const extra = [...lacking(ours, b), ...lacking(theirs, a)];
     return extra.every((word) => IMPLIED_FORMS.has(word)) ? 'agree' : 'doubt';
   }
-  if (ours.some((word) => theirs.some((other) => isLooseFor(word, other)))) return 'agree';
   const pair = [...ours, ...theirs];
-  // Stores call one bottle a syrup or a suspension, but some brands make both.
-  return pair.includes('syrup') && pair.includes('suspension') ? 'doubt' : 'conflict';
+  if (ours.some((word) => theirs.some((other) => isLooseFor(word, other)))) {
+    // A small bottle of drops is no pack of the brand's big bottle of liquid.
+    return pair.includes('drops') && comparePacks(a.pack, b.pack) === 'other' ? 'doubt' : 'agree';
+  }
+  if (!pair.includes('syrup') || !pair.includes('suspension')) return 'conflict';
+  // Stores call one bottle a syrup or a suspension, but some brands make both, in two strengths.
+  return shareStrength(a, b) ? 'agree' : 'doubt';
 }
 
 /** 'agree', 'doubt' or 'conflict'. */

@@ -1,4 +1,4 @@
-import { isStrong } from './name.js';
+import { drugOf, isOwnName, isStrong } from './name.js';
 import { remember } from './remember.js';
 import { MILLIGRAMS } from './vocabulary/units.js';
 
@@ -17,7 +17,7 @@ const weightOf = remember((word) => {
 });
 
 const total = (words) => [...new Set(words)].reduce((sum, word) => sum + weightOf(word), 0);
-const wordsOf = (terms) => terms.map((term) => term.word);
+const wordsOf = (terms) => terms.map(({ word }) => (word === 'fish-oil' ? 'omega3' : word));
 const isOwn = (term) =>
   term.kind === 'coined' || (term.kind === 'variant' && term.word.length <= 2);
 
@@ -26,7 +26,8 @@ function namesOf(parts) {
   const { name, spelt, labels, told, brandWords } = parts;
   const hasOwnName =
     parts.isTradeName ||
-    name.some((term, at) => term.kind === 'coined' && !brandWords.includes(spelt[at]));
+    (!parts.isRange && drugOf(parts) && parts.figures.named.length > 0) ||
+    name.some((term, at) => isOwnName(term) && !brandWords.includes(spelt[at]));
   const own = (term) => isOwn(term) || (term.group === 'flavour' && term.word !== 'unflavoured');
   const broad = (term) => own(term) || (isStrong(term) && !OFTEN_UNSAID.has(term.word));
   const sums = [total([parts.brand, ...spelt])];
@@ -41,8 +42,8 @@ function namesOf(parts) {
   return sums;
 }
 
-function figuresOf({ figures, hasOneStrength }) {
-  const keys = figures.named.length === 0 || hasOneStrength ? [''] : [];
+function figuresOf({ figures, mayOmitStrength }) {
+  const keys = figures.named.length === 0 || mayOmitStrength ? [''] : [];
   const stated = figures.named.length > 0 ? figures.named : figures.told;
   for (const { value, unit } of stated.slice(0, MOST_FIGURES)) {
     keys.push(value);

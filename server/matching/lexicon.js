@@ -24,6 +24,7 @@ const LISTS = [
   ['variant', 'site', forms.NARROW_SITES],
   ['trait', 'container', forms.REFILLS],
   ['trait', 'container', forms.JARS],
+  ['trait', 'injector', forms.INJECTORS],
   ['form', 'dose', forms.DOSE_FORMS],
   ['form', 'portion', forms.PORTIONS],
   ['form', 'use', forms.USES],
@@ -83,7 +84,7 @@ export const BRAND_TREE = treeOf([['brand', '', BRANDS]]);
 function unlistedTerm(text) {
   if (text.length <= LONGEST_SUFFIX) return termOf(text, 'variant', 'line');
   const singular = text.length > 3 && text.endsWith('s') && WORDS.get(text.slice(0, -1))?.term;
-  const folded = fold(text);
+  const folded = fold(text).replace(/(?<=^.{3,4}[^s])s$/, '');
   return singular || HERBS.get(folded) || termOf(folded, 'coined');
 }
 

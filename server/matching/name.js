@@ -16,6 +16,17 @@ const LONGEST_CONTINUATION = 8;
 export const isPackAmount = (token) => PACK_AMOUNTS.has(token?.amount?.type);
 export const isStrong = ({ kind }) => kind === 'coined' || kind === 'ingredient';
 
+export const isOwnName = ({ kind, word }) =>
+  kind === 'coined' || (kind === 'variant' && word.length === 2);
+
+/** The drug or vitamin that is all of a name. A bare "D3" is left out: it may be a suffix. */
+export function drugOf({ name, spellsOutVitamin }) {
+  const [term, other] = name.filter(isStrong);
+  const isDrug =
+    term?.group === 'medicines' || (spellsOutVitamin && term?.word.startsWith('vitamin-'));
+  return isDrug && !other ? term : undefined;
+}
+
 export const isTaste = ({ group }) => group === 'flavour' || group === 'taste';
 export const isActive = (term) => term.kind === 'ingredient' && !isTaste(term);
 
@@ -123,7 +134,7 @@ function joinAddedIngredient(tokens) {
  * true where brand and form alone name no product.
  */
 export function placeWords(tokens, { isForSkin, needsName }) {
-  interpret(tokens);
+  interpret(tokens, isForSkin);
   let isNamed = false;
   let hasForm = false;
   let hasActive = false;

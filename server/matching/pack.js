@@ -83,7 +83,7 @@ export const readPackField = remember((text) => {
 /** Whether "40 Tablet" in a title is the pack, and not the strength as in "Telma 40 Tablet". */
 function isPackCount(amount, amounts, tokens, field) {
   const before = tokens[amount.from - 1];
-  const isPlural = tokens[amount.to].text.endsWith('s');
+  const { isPlural } = tokens[amount.to];
   const isSetOff = before && (!isWord(before) || before.amount || before.term.kind === 'form');
   if (before?.text === '/') return false;
   const isLater = (other) => other.firm || other.from > amount.from;
@@ -127,7 +127,7 @@ function settle(amounts, tokens, field) {
     const before = tokens[amount.from - 1];
     const followsDose =
       (before === dose || (isBreak(before) && tokens[amount.from - 2] === dose)) &&
-      (dose.text.endsWith('s') || dose !== tokens[0]);
+      (dose.isPlural || dose !== tokens[0]);
     const unit = tokens[amount.to];
     const isLetters = /^(l|lb|oz)$/.test(unit.text) || (unit.text === 'g' && !unit.glued);
     if (amount.type === 'measure' && isLetters && unit.start < dose.start && counted) {

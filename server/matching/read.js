@@ -2,43 +2,52 @@ import { normaliseBarcode } from '../../rules/barcode.js';
 import { readAmounts } from './amounts.js';
 import { leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
 import { readBundle } from './bundle.js';
-import { isForSkin, readForm } from './form.js';
+import { isForSkin, readCreamAsTaste, readForm } from './form.js';
 import { termOf } from './lexicon.js';
 import { isActive, isStrong, placeWords } from './name.js';
 import { readPack, readPackField } from './pack.js';
-import { readFigures } from './strength.js';
+import { mayOmitStrength, readFigures } from './strength.js';
 import { cleanText, isWord, joinPhrases, split } from './tokens.js';
-import { TRADE_NAMES } from './vocabulary/brands.js';
+import { NAMED_BY_PURPOSE, TRADE_NAMES } from './vocabulary/brands.js';
 import { MEDICINE_FORMS } from './vocabulary/forms.js';
-import { SOLD_IN_ONE_STRENGTH, SOURCES } from './vocabulary/ingredients.js';
+import { SOURCES } from './vocabulary/ingredients.js';
 import { entriesOf, setOf } from './vocabulary/list.js';
 
 const FORMULAS = new Map(entriesOf(TRADE_NAMES).map(([brand, ...formula]) => [brand, formula]));
-const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
-const RICH_IN = new Map(
-  Object.entries(SOURCES).flatMap(([nutrient, list]) =>
-    [...setOf(list)].map((source) => [source, nutrient]),
-  ),
-);
-const TRUE_ANYWHERE = setOf('container skin grind');
+const RANGES = setOf(NAMED_BY_PURPOSE);
+const RICH_IN = new Map(Object.entries(SOURCES).map(([source, list]) => [source, setOf(list)]));
+const TRUE_ANYWHERE = setOf('container injector skin grind');
+const PACKAGING = setOf('container injector');
 const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
+const STOCK_CODE = /\b(?:[A-Z]{2}_)?B0[A-Z\d]{8}(?:_[A-Z]{2})?\b/;
 const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
 const NONE = Object.freeze([]);
 
 /** Sorts the words into the name, its labels and traits, and everything that the title says. */
 function sortWords(tokens, brand, packTerms, isWhole) {
-  const sorted = { name: [], spelt: [], labels: [], asides: [], traits: [], told: [], words: [] };
+  const sorted = {
+    name: [],
+    spelt: [],
+    written: [brand.id],
+    labels: [],
+    asides: [],
+    traits: [],
+    told: [],
+    words: [],
+  };
   const formula = FORMULAS.get(brand.id) ?? NONE;
   const implied = RICH_IN.get(
     tokens.find(({ term, place }) => place === 'head' && RICH_IN.has(term.word))?.term.word,
   );
   for (const token of tokens) {
     const { kind, group, word } = token.term;
-    if (!isWord(token) || (token.amount && kind !== 'form') || token.text === brand.id) continue;
+    if (!isWord(token) || token.text === brand.id) continue;
+    if (token.amount && kind !== 'form' && !PACKAGING.has(group)) continue;
+    if (token.place === 'head') sorted.written.push(token.text);
     if (kind === 'filler' || kind === 'connector') continue;
     if (!sorted.words.includes(word)) sorted.words.push(word);
     if (kind === 'form') continue;
-    const term = word === implied ? termOf(word, 'claim') : token.term;
+    const term = implied?.has(word) ? termOf(word, 'claim') : token.term;
     const place = isWhole ? 'head' : formula.includes(word) ? 'tail' : token.place;
     if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
     if (kind === 'trait') {
@@ -53,7 +62,7 @@ function sortWords(tokens, brand, packTerms, isWhole) {
   }
   for (const term of packTerms) {
     if (term.kind === 'trait') sorted.words.push(term.word);
-    if (term.group === 'container' && !sorted.traits.some((t) => t.group === 'container')) {
+    if (PACKAGING.has(term.group) && !sorted.traits.some(({ group }) => group === term.group)) {
       sorted.traits.push(term);
     }
   }
@@ -74,18 +83,16 @@ function looksLikeMedicine({ name, traits }, form, brand) {
 /** A sunscreen or a day cream has its SPF whether or not the title gives it. */
 const isMadeForSun = (form, { words }) => form.uses.includes('sunscreen') || words.includes('day');
 
-function hasOneStrength(name) {
-  const ingredients = name.filter((term) => term.kind === 'ingredient');
-  return (
-    ingredients.length > 0 &&
-    ingredients.every(({ word, group }) => group === 'ayurveda' || ONE_STRENGTH.has(word))
-  );
+function isNamedBySkinType(tokens) {
+  const first = tokens.find(({ term }) => term.group === 'skin' || term.kind === 'form');
+  return first?.term.group === 'skin' && first.place === 'head' && first.term.word !== 'normal';
 }
 
 function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
   const tokens = joinPhrases(words, brand.next);
   const amounts = readAmounts(tokens);
   const pack = readPack(amounts, tokens, packField);
+  readCreamAsTaste(tokens);
   const forSkin = isForSkin(tokens);
   const isTradeName = FORMULAS.has(brand.id);
   const isCosmetic =
@@ -95,24 +102,28 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     isForSkin: forSkin,
     needsName: isCosmetic || (!isTradeName && (isPrefixed || isHouse)),
   });
-  const bundle = readBundle({ tokens, amounts, brand, pack, packField });
+  const brandWords = words.slice(brand.first, brand.last + 1);
+  const bundle = readBundle({ tokens, amounts, brandWords, pack, packField });
   const sorted = sortWords(tokens, brand, packField.terms, bundle || !brand.id);
   const form = readForm(tokens, packField.terms, Boolean(pack.size?.counted));
   const valueOf = (type) => amounts.find((amount) => amount.type === type)?.value ?? 0;
+  const isPerMillilitre = ({ type, to }) => type === 'strength' && tokens[to].text === 'ml';
   const spf = amounts.find((amount) => amount.type === 'spf');
+  const figures = readFigures(amounts, tokens);
   const parts = {
     brand: brand.id,
     suffixes: brand.suffixes,
     brandWords: brandField.isCompany ? NONE : brandField.words,
     name: sorted.name,
     spelt: sorted.spelt,
+    written: sorted.written,
     labels: sorted.labels,
     asides: sorted.asides,
     traits: sorted.traits,
     told: sorted.told,
     words: sorted.words,
-    figures: readFigures(amounts, tokens),
-    per: valueOf('per'),
+    figures,
+    per: valueOf('per') || Number(amounts.some(isPerMillilitre)),
     spf: spf?.value ?? 0,
     isSpfNamed: Boolean(spf) && tokens[spf.from].place === 'head' && !isMadeForSun(form, sorted),
     protein: valueOf('protein'),
@@ -121,9 +132,12 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     pack,
     bundle,
     isForSkin: forSkin,
+    spellsOutVitamin: /vitamin/i.test(text),
+    isNamedBySkinType: isNamedBySkinType(tokens),
     isTradeName,
+    isRange: (brand.isListed && !isTradeName) || RANGES.has(brand.id),
     isMedicine: looksLikeMedicine(sorted, form, brand),
-    hasOneStrength: !isTradeName && hasOneStrength(sorted.name),
+    mayOmitStrength: !isTradeName && mayOmitStrength(sorted.name, figures),
     barcodes: NONE,
     unprefixed: null,
   };
@@ -133,7 +147,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
 
 /** The parts, with the text and tokens that they were read from. */
 export function analyse({ title, brand, pack }) {
-  const clean = cleanText(title);
+  const clean = cleanText(title).replace(STOCK_CODE, '');
   const text = clean.endsWith('...') ? clean.replace(CUT_SHORT, '') || clean : clean;
   const packField = readPackField(String(pack ?? ''));
   const words = split(text);

@@ -1,5 +1,10 @@
 import { isActive } from './name.js';
+import { SOLD_IN_ONE_STRENGTH, USUAL_MILLIGRAMS } from './vocabulary/ingredients.js';
+import { setOf } from './vocabulary/list.js';
 import { MILLIGRAMS } from './vocabulary/units.js';
+import { GRADES } from './vocabulary/variants.js';
+
+const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
 
 const inMilligrams = ({ value, unit }) => value * MILLIGRAMS[unit];
 
@@ -11,6 +16,10 @@ function isEqual(a, b) {
 
 const notIn = (figures, others) => figures.filter((a) => !others.some((b) => isEqual(a, b)));
 
+/** The word after the number in ", 5 trace elements". */
+const countsSomething = (token) =>
+  token?.text.length > 3 && /claim|coined|ingredient/.test(token.term.kind);
+
 /** The numbers in the name (`named`) and the strengths in the description (`told`). */
 export function readFigures(amounts, tokens) {
   const figures = { named: [], told: [] };
@@ -18,7 +27,8 @@ export function readFigures(amounts, tokens) {
     if (type !== 'bare' && type !== 'strength') continue;
     const figure = { value, unit };
     if (tokens[from].place === 'tail' || tokens[from].place === 'aside') {
-      if (type === 'strength' || !tokens[from - 1]?.place) figures.told.push(figure);
+      const standsAlone = !tokens[from - 1]?.place && !countsSomething(tokens[from + 1]);
+      if (type === 'strength' || standsAlone) figures.told.push(figure);
       continue;
     }
     const repeated = figures.named.findIndex((other) => isEqual(other, figure));
@@ -60,7 +70,27 @@ export function compareFigures(a, b) {
   const listsIngredients = a.name.some(isActive) && b.name.some(isActive);
   if (leadsAgree && listsIngredients && !isMedicine && unmatched.every(({ unit }) => unit))
     return 'agree';
-  // A herb or an oil is rarely sold in two strengths, and stores often leave its weight out.
-  const isWeight = unmatched.length === 1 && unmatched[0].unit === 'mg';
-  return isWeight && a.hasOneStrength && b.hasOneStrength ? 'agree' : 'doubt';
+  const stating = notIn(ours, allTheirs).length > 0 ? a : b;
+  const isWeight = unmatched.every(({ unit }) => unit === 'mg' || unit === 'mcg');
+  return isWeight && stating.mayOmitStrength && !isMedicine ? 'agree' : 'doubt';
+}
+
+/** Whether both names lead with one strength, which says much about their being one product. */
+export function shareStrength(a, b) {
+  const [ours, theirs] = [allOf(a)[0], allOf(b)[0]];
+  return Boolean(ours && theirs) && isEqual(ours, theirs) && Boolean(ours.unit || theirs.unit);
+}
+
+/**
+ * Whether the name alone tells the strength, so that a store may leave it out: a brand sells a herb
+ * in one strength, a plain fish oil is 1000 mg, and "Triple Strength" stands for a figure.
+ */
+export function mayOmitStrength(name, { named }) {
+  const ingredients = name.filter((term) => term.kind === 'ingredient');
+  if (ingredients.length === 0) return false;
+  if (name.some(({ word }) => GRADES.has(word))) return true;
+  const [first] = named;
+  if (first && USUAL_MILLIGRAMS.get(ingredients[0].word) === inMilligrams(first)) return true;
+  const isSoldInOne = ({ word, group }) => group === 'ayurveda' || ONE_STRENGTH.has(word);
+  return named.length <= 1 && ingredients.every(isSoldInOne);
 }

@@ -41,7 +41,19 @@ function isShortWordInCapitals(text, at) {
 }
 
 function tokenOf(text, term, start, end, glued) {
-  return { text, term, start, end, glued, isCapitals: false, value: 0, amount: null, place: '' };
+  const isPlural = text.endsWith('s');
+  return {
+    text,
+    term,
+    start,
+    end,
+    glued,
+    isPlural,
+    isCapitals: false,
+    value: 0,
+    amount: null,
+    place: '',
+  };
 }
 
 /** Words, numbers, signs and breaks, each with its place in `text`, which is clean. */
@@ -91,6 +103,7 @@ export function joinPhrases(tokens, from = 0) {
       token.term = phrase.term;
       token.text = phrase.term.word;
       token.end = tokens[phrase.last].end;
+      token.isPlural = tokens[phrase.last].isPlural;
       index = phrase.last;
     } else if (token.term.kind === 'coined') {
       token.term = misspelt(token.text) ?? token.term;

@@ -56,6 +56,12 @@ export const TRADE_NAMES = `
   naturolax softovac cremaffin duphalac=lactulose volini moov omnigel boroline strepsils
 `;
 
+/** Medicines whose lines differ only by what they are for: Crocin is not Crocin Pain Relief. */
+export const NAMED_BY_PURPOSE = `
+  crocin dolo calpol panadol tylenol advil nasivion otrivin sudafed mucinex robitussin
+  refresh systane cofsils
+`;
+
 /** Short names that mean the brand only as a title's first word, or beside the full name. */
 export const BRAND_INITIALS = { on: 'optimum-nutrition', mb: 'muscleblaze', hk: 'healthkart' };
 

@@ -3,19 +3,20 @@ import { setOf } from './list.js';
 /** Forms that are counted, and that outrank any other: "Fish Oil Capsules" are capsules. */
 export const DOSE_FORMS = `
   tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets
-  capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=capsul=licaps
-  gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille injection=inj inhaler
-  rotacap=rotacaps respule suppository=suppositories pessary=pessaries patch=patches=plaster
-  bar diskette
+  capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=soflet=soflets=capsul=licaps
+  gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection
+  inhaler
+  rotacap=rotacaps respicap respule suppository=suppositories pessary=pessaries patch=patches=plaster
+  bar diskette gum=gums=chewing-gum=chewing-gums oral-strip=oral-strips=thin-strips=oral-thin-strips
 `;
 
 /** Counted, but with another form inside. */
-export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags ampoule`;
+export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags=infusion-bags=dip-bags ampoule`;
 
 /** What a product for the skin or hair does. */
 export const USES = `
-  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes
-  body-wash=bodywash=shower-gel hand-wash=handwash scrub=facescrub=exfoliator
+  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam
+  body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
   sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar
   shampoo conditioner kit bleach primer sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste
@@ -61,11 +62,16 @@ export const NARROW_SITES = `
   vaginal=intimate underarm
 `;
 
-export const REFILLS = `refill=pouch=carton=bib=refil`;
+export const REFILLS = `refill=pouch=carton=bib=bag-in-box=refil`;
 export const JARS = `jar=tin=pet-jar`;
 
+/** What an injection comes in. Each is a product of its own, at its own price. */
+export const INJECTORS = `
+  vial cartridge pen=pre-filled-pen=prefilled-pen syringe=pre-filled-syringe=prefilled-syringe=pfs
+`;
+
 export const MEDICINE_FORMS = setOf(`
-  tablet capsule injection inhaler rotacap respule suppository syrup suspension expectorant drops
+  tablet capsule injection inhaler rotacap respicap respule suppository syrup suspension expectorant drops
   ointment solution
 `);
 

@@ -20,7 +20,7 @@ export const INGREDIENTS = {
     calcium magnesium zinc iron=ferrous selenium chromium potassium iodine copper boron manganese
   `,
   protein: `
-    whey protein=proteins casein pea soy=soya albumen
+    whey protein=proteins plant-protein=vegan-protein=plant-based-protein casein pea soy=soya albumen
   `,
   fitness: `
     gainer creatine bcaa eaa glutamine arginine carnitine citrulline alanine taurine leucine lysine hmb zma cla
@@ -66,7 +66,7 @@ export const INGREDIENTS = {
 
 /** Tastes that are a flavour wherever they stand in the title of something swallowed. */
 export const FLAVOURS = `
-  chocolate=choco=chocolaty=chocolatey vanilla strawberry mango banana orange pineapple blueberry
+  chocolate=choco=chocolaty=chocolatey=choclate=choc vanilla=vanila strawberry mango banana orange pineapple blueberry
   raspberry watermelon litchi=lychee guava peach cola caramel butterscotch toffee kulfi malai rabri
   thandai cookie=cookies=cookies-and-cream=cookies-n-cream=cookie-and-cream brownie fudge mocha
   cappuccino latte hazelnut bubblegum=bubble-gum mixed-fruit=mix-fruit=mixed-fruits fruit-punch
@@ -88,15 +88,23 @@ export const SOLD_IN_ONE_STRENGTH = `
   garcinia green-coffee green-tea tribulus maca saw-palmetto apple-cider-vinegar arginine carnitine cla
 `;
 
+/** The strength that a title means when it gives none. */
+export const USUAL_MILLIGRAMS = new Map([
+  ['fish-oil', 1000],
+  ['omega3', 1000],
+  ['salmon', 1000],
+  ['biotin', 10],
+]);
+
 /** Blends, whose parts a title may list without naming another product, and those parts. */
 export const BLENDS = `
-  multivitamin protein whey gainer fish-oil cod-liver-oil omega3 omega369 dha epa chyawanprash
+  multivitamin protein plant-protein whey gainer fish-oil cod-liver-oil omega3 omega369 dha epa chyawanprash
   pre-workout electrolyte probiotic enzyme zma bcaa eaa
 `;
 
 /** Kinds of product that one store names beside a product's own name and another leaves out. */
 export const DESCRIPTORS = `
-  multivitamin protein chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
+  multivitamin protein whey chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
 `;
 
 /** Powders that are unflavoured unless the title says otherwise. */
@@ -104,6 +112,16 @@ export const PLAIN_BY_DEFAULT = `raw concentrate creatine glutamine citrulline`;
 
 /** What a source is always rich in, so that a title may name either or both. */
 export const SOURCES = {
-  protein: 'whey casein gainer',
-  omega3: 'fish-oil cod-liver-oil krill salmon flaxseed',
+  whey: 'protein',
+  casein: 'protein',
+  gainer: 'protein',
+  'plant-protein': 'protein',
+  'fish-oil': 'omega omega3 epa dha',
+  'cod-liver-oil': 'omega3 epa dha vitamin-a vitamin-d',
+  krill: 'omega3 epa dha',
+  salmon: 'omega3 epa dha fish-oil',
+  flaxseed: 'omega3 omega369 omega',
+  collagen: 'peptide',
+  zma: 'zinc magnesium vitamin-b6',
+  charcoal: 'bamboo',
 };

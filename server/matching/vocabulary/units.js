@@ -34,7 +34,7 @@ export const PIECES = setOf(`
 export const CONTAINERS = setOf(`
   pack packs pk packet packets strip strips bottle bottles box boxes jar jars tube tubes tin tins
   set sets combo pouch pouches carton cartons can cans tub tubs bucket container vial vials bag bags
-  blister cartridge penfill sachet bundle case
+  blister cartridge penfill pen syringe botle btl sachet bundle case
 `);
 
 export const SERVINGS = setOf('serving servings serves serve scoops');
@@ -44,6 +44,8 @@ export const COUNT_ADJECTIVES = setOf(`
   veg vegetarian veggie vegan vegetable v n soft hard gelatin gelatine liquid-filled chewable
   effervescent coated film enteric uncoated sugar-free mini easy to swallow herbal ayurvedic natural
   sublingual dispersible plant based oral single delicious tasty flavoured flavored
+  rapid release timed delayed slow quick fast dissolving melt thin nano yummy liquid filled dip
+  infusion
 `);
 
 /** A number before one of these counts something other than the pack: "12 herbs", "48 hours". */
@@ -52,12 +54,24 @@ export const BOASTS = setOf(`
   powerful active actives more hours hour hr hrs h days day weeks week minutes min mins seconds
   strains superfoods benefits signs calories calorie kcal cal sprays drops doses metered mdi md
   times step steps amino key probiotic botanicals extracts uses cups star layer layers
+  trace other elements antioxidants enzymes superherbs vegetables fruits greens oils types amazing
+  key skin premium pure organic plant clinically rare precious unique immunity hour washes
+  applications
 `);
+
+/** An inhaler's pack is its number of doses. */
+export const PUFFS = setOf('md mdi metered metered-dose doses actuations');
+
+export const ORDINALS = setOf('st nd rd th');
+
+/** "30 Day Pack" says how long it lasts. */
+export const PERIODS = setOf('day days week weeks month months');
+export const COURSES = setOf('pack supply course plan');
 
 export const AGES = setOf('years year yrs yr months month');
 
 /** "25 g protein" describes a serving. */
 export const PER_SERVING = setOf(`
   protein proteins bcaa bcaas eaa eaas carbs carb carbohydrates glutamine glutamic fibre fiber sugar
-  fat creatine collagen pure whey per serving scoop leucine citrulline plant vegan
+  fat carbohydrate dietary creatine collagen pure whey per serving scoop leucine citrulline plant vegan
 `);

@@ -1,3 +1,5 @@
+import { setOf } from './list.js';
+
 /** Words that make another product of the same line. Any word of one or two letters is one too. */
 export const LINE_WORDS = `
   plus forte=fort gold silver platinum diamond max=maxx pro ultra advance=advanced extra double
@@ -9,17 +11,21 @@ export const LINE_WORDS = `
   sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
   dt=dispersible sr=sustained-release er=extended-release pr=prolonged-release
   cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
-  fragrance-free=unscented
-  mix
+  fragrance-free=unscented mix
 `;
 
 /** Line words that are ordinary praise once the name is over: "advanced formula", "extra care". */
 export const PRAISE = `
   ultra advance extra double triple super total active rapid lite strong special raw performance
   intense matte power pro max cold flu diabetic lean mass slim prime sport white black green red
-  fragrance-free foaming keto brown next tan
-  mix
+  blue pink yellow purple brown fragrance-free foaming keto next tan mix
 `;
+
+/** Line words that, on a cream or a wash, may only strengthen the claim that follows. */
+export const INTENSIFIERS = setOf('intense ultra extra super advance');
+
+/** Line words that say no more than the strength does. */
+export const GRADES = setOf('triple-strength extra-strength');
 
 export const AUDIENCES = `
   men=man=mens=male=him=gents women=woman=womens=female=her=ladies
