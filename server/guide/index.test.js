@@ -53,10 +53,11 @@ test('with no model the answer comes from the notes, and says so', async (t) => 
   assert.deepEqual([nutrients, products], [[], []]);
 });
 
-test('no note leads to a medicine, and only skin notes to skincare', async (t) => {
+test('each note with products finds one: no medicine, and only skin notes to skincare', async (t) => {
   const { ask } = await setUp(t, { withModel: false });
   for (const [index, note] of NOTES.entries()) {
     const { products } = await ask(note.name, `install-${index}`);
+    assert.equal(products.length > 0, note.products.length > 0, note.name);
     for (const { name, isMedicine, categoryId } of products) {
       assert.equal(isMedicine, false, name);
       assert.equal(

@@ -9,7 +9,7 @@ const note = (name, { reason, text, topics, products }) => ({
   reason,
   text,
   topics: listOf(topics),
-  products: listOf(products),
+  products: products ? listOf(products) : [],
 });
 
 export const NOTES = [
@@ -97,7 +97,6 @@ export const NOTES = [
     reason: 'The thyroid needs it to make its hormones.',
     text: 'Iodised salt gives most people enough iodine, and extra can upset the thyroid.',
     topics: 'iodine, thyroid, iodised salt',
-    products: 'iodine',
   }),
   note('Omega-3', {
     reason: 'Fats used by the heart, brain and eyes.',
