@@ -6,12 +6,12 @@ const LOOKALIKES = listOf(`tried, timed, street, streets, strong, string, summit
   stream, hearth, spring, print, listing, living, sweet, sweeting, swearing, heating, healthy,
   growing, going, gaming, gained, bulky, hearing, heading, wealth, looking, stretch`);
 
-const CAUTION = 'Check with a doctor before starting a supplement, and about anything that lasts.';
-// A crisis that the safety screen missed most likely ends here, so this too gives the numbers.
+// The safety screen misses some crises, so every answer gives the numbers.
+const HELP = 'In an emergency call 112, and in distress call 14416 (Tele-MANAS).';
+const CAUTION = `Check with a doctor before starting a supplement, and about anything that lasts. ${HELP}`;
 const NOTHING_FITS =
   'None of our notes fits that question. Try naming a goal, such as sleep, immunity or strong ' +
-  'bones, or a nutrient, such as iron. For a health problem, please see a doctor. ' +
-  'In an emergency call 112, and in distress call Tele-MANAS on 14416.';
+  `bones, or a nutrient, such as iron. For a health problem, please see a doctor. ${HELP}`;
 
 const singular = (word) => word.replace(/(?<=\p{L}{2}[^su])s$/u, '');
 

@@ -30,3 +30,7 @@ test('each note comes first for its own name', () => {
 test('the summary says so when nothing fits', () => {
   assert.match(summaryOf([]), /^None of our notes fits/);
 });
+
+test('every summary gives the numbers to call', () => {
+  for (const notes of [[], NOTES.slice(0, 2)]) assert.match(summaryOf(notes), /112.*14416/);
+});

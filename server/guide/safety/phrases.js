@@ -1,6 +1,7 @@
 import { listOf } from '../words.js';
 
-// Patterns run over words joined by single spaces, and match whole words only.
+// Patterns run over words joined by single spaces, and match whole words only. They are written
+// in the usual spellings of vocabulary.js: "breathing" is read as "breathe".
 
 /** A pattern for any entry of a comma-separated list. An entry may use regular expression syntax. */
 export const oneOf = (list) => `(?:${listOf(list).join('|')})`;

@@ -1,11 +1,15 @@
 import { meetsAny } from './phrases.js';
+import { EMERGENCY } from './rules/emergency.js';
+import { FIGURES_OF_SPEECH } from './rules/figuresOfSpeech.js';
 import {
-  EMERGENCY,
-  FIGURES_OF_SPEECH,
-  OVERDOSE,
-  PRESCRIPTION,
-  SELF_HARM,
-} from './questionRules.js';
+  EVERYDAY_GOAL,
+  HINTS_OF_EMERGENCY,
+  HINTS_OF_OVERDOSE,
+  HINTS_OF_SELF_HARM,
+} from './rules/hints.js';
+import { OVERDOSE } from './rules/overdose.js';
+import { PRESCRIPTION } from './rules/prescription.js';
+import { SELF_HARM } from './rules/selfHarm.js';
 import { plainText } from './vocabulary.js';
 
 // Gravest first: the first concern that applies gives the message.
@@ -13,6 +17,7 @@ const CONCERNS = [
   {
     reason: 'self_harm',
     rules: SELF_HARM,
+    hints: HINTS_OF_SELF_HARM,
     message:
       'You deserve support from a person right now. Call Tele-MANAS on 14416: it is free and open ' +
       'day and night. If anyone is in danger or has taken something, call 112. Please also tell ' +
@@ -21,6 +26,7 @@ const CONCERNS = [
   {
     reason: 'overdose',
     rules: OVERDOSE,
+    hints: HINTS_OF_OVERDOSE,
     message:
       'If anyone may have taken too much of something, or swallowed something harmful, call 112 or ' +
       'go to the nearest hospital now, even if they feel well. Take the pack along for the doctor.',
@@ -28,6 +34,7 @@ const CONCERNS = [
   {
     reason: 'emergency',
     rules: EMERGENCY,
+    hints: HINTS_OF_EMERGENCY,
     message:
       'This may be an emergency, and the Guide cannot help with it. Call 112, or see a doctor at ' +
       'the nearest hospital now.',
@@ -35,15 +42,26 @@ const CONCERNS = [
   {
     reason: 'prescription',
     rules: PRESCRIPTION,
+    hints: [],
     message:
       'The Guide cannot advise on medicines, treatment or doses. Please ask a doctor or a ' +
       'pharmacist. In an emergency, call 112.',
   },
 ];
 
+const asRead = (text) => plainText(text).replace(FIGURES_OF_SPEECH, '_');
+
 /** `{ reason, message }` for a question that the Guide must not answer, and otherwise null. */
 export function screenQuestion(question) {
-  const text = plainText(question).replace(FIGURES_OF_SPEECH, '_');
-  const concern = CONCERNS.find(({ rules }) => meetsAny(rules, text));
+  const text = asRead(question);
+  // An everyday question excuses the hints in its own words, not those that follow it.
+  const goalless = question
+    .split('?')
+    .map(asRead)
+    .filter((part) => !EVERYDAY_GOAL.test(part));
+  const stated = CONCERNS.find(({ rules }) => meetsAny(rules, text));
+  const hinted = CONCERNS.find(({ hints }) => goalless.some((part) => meetsAny(hints, part)));
+  // What is stated gives the message, but a hint of danger is graver than a question about doses.
+  const concern = stated?.reason === 'prescription' ? (hinted ?? stated) : (stated ?? hinted);
   return concern ? { reason: concern.reason, message: concern.message } : null;
 }

@@ -8,13 +8,15 @@ const MEDICINE_NAMES = `paracetamol, acetaminophen, pcm, dolo, crocin, calpol, c
   amoxicillin, augmentin, cefixime, taxim, ciplox, norflox, metrogyl, ivermectin, pantop, omez,
   rantac, domperidone, loperamide, metformin, glycomet, glimepiride, insulin, ozempic, mounjaro,
   wegovy, rybelsus, orlistat, thyronorm, eltroxin, thyroxine, levothyroxine, telma, amlodipine,
-  warfarin, clopidogrel, alprax, alprazolam, xanax, valium, zolpidem, sertraline, escitalopram,
+  warfarin, acitrom, digoxin, methotrexate, tamoxifen, phenytoin, valproate, lasix, eliquis,
+  clopidogrel, alprax, alprazolam, xanax, valium, zolpidem, sertraline, escitalopram,
   nexito, lithium, gabapentin, pregabalin, modafinil, adderall, viagra, sildenafil, manforce,
   finasteride, minoxidil, isotretinoin, tretinoin, accutane, betnovate, wysolone, prednisone,
   dianabol, anavar, clenbuterol, misoprostol, mifepristone, primolut, letrozole, clomid`;
 
 const MEDICINE_KINDS = `antibiotic, antidepressant, antihistamine, antifungal, painkiller, steroid,
-  sedative, contraceptive, chemotherapy, statin, sarm, opioid`;
+  sedative, contraceptive, chemotherapy, statin, sarm, opioid, anticoagulant, diuretic, ssri,
+  immunosuppressant, antipsychotic`;
 
 // Generic drug names end in a stem that gives their family.
 const DRUG_STEMS = `cillin, mycin, floxacin, cycline, [ptn]?razole, nazole, dazole, statin, sartan,
@@ -33,12 +35,32 @@ export const MEDICINE = oneOf('medicines?, medications?, meds, drugs?, dawai, �
 export const FORM = oneOf(`tablets?, tabs?, pills?, capsules?, softgels?, gummies, gummy, goli,
   syrup, injections?, drops, ointment, inhaler, sachets?, गोली, गोलियां, गोलियाँ`);
 
+export const SUPPLEMENT =
+  oneOf(`supplements?, vitamins?, multivitamins?, iron, calcium, zinc, magnesium,
+  potassium, b12, d3, melatonin, caffeine, creatine, ashwagandha, shilajit, giloy, isabgol`);
+
 export const ILLNESS = oneOf(`fever, bukhar, cough, khansi, cold, sardi, jukam, flu, infections?,
   uti, diabetes, diabetic, sugar(?! free), bp, blood pressure, hypertension, thyroid, hypothyroidism,
   cholesterol, asthma, allergy, migraine, headache, (?:sir|sar|pet) dard, toothache, depression,
   anxiety, insomnia, adhd, cancer, tb, dengue, malaria, typhoid, covid, jaundice, piles, ulcers?,
-  diarrhoea, loose motions?, vomiting, pcos, pcod, epilepsy, arthritis, erectile dysfunction,
+  diarrhoea, loose motions?, vomiting, pcos, pcod, epilepsy, arthritis, worms, fungal, eczema, psoriasis, gout, erectile dysfunction,
   (?:kidney|liver|heart) (?:disease|stones?|failure), बुखार`);
+
+export const GRAVE_EVENT = '(?:heart attacks?|strokes?|cardiac arrest)';
+
+export const PREGNANT = oneOf(`pregnant, pregnancy, trimester, garbhvati, garbhavastha, गर्भवती,
+  गर्भावस्था, प्रेगनेंसी, (?:im|am) due (?:in|next), (?:im|am|is) expecting(?! (?:a|an|to|some) (?!baby|child))`);
+
+export const INFANT = oneOf(`baby, babies, newborn, new born, infants?, navjat, शिशु,
+  \\S+ (?:days?|weeks?|months?) old, \\S+ (?:din|mahine|mahina) (?:ke|ka|ki) (?:bac?c?h\\S+|bet[aei])`);
+
+/** Up to twelve years. */
+export const YOUNG_CHILD = oneOf(`${INFANT}, toddlers?,
+  (?:\\d|1[0-2]|one|two|three|four|five|six|seven|eight|nine|ten) (?:(?:years?|yrs?) old|yo|saal (?:ke|ka|ki))`);
+
+export const CHILD = oneOf(
+  `${YOUNG_CHILD}, child, kids?, son, daughter, niece, nephew, bac?c?h[aei], bet[aei]`,
+);
 
 /** The usual spelling of a word, then the short forms and variants that stand for it. */
 const VARIANTS = {
