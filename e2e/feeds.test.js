@@ -30,65 +30,61 @@ const FEED = [
   `tata1mg,Shelcal 500 Tablet 15 tablets,300,500,,in stock,${THREE_DAYS_AGO}`,
 ];
 
-/** A promise of "today" runs out at midnight in India, so a test of one must not straddle it. */
-async function awayFromMidnight() {
+/** The feed's "today" runs out as the day of its import ends in India, so that must not be near. */
+async function serverForToday() {
   const left = istDayStart(istDay(Date.now()) + 1) - Date.now();
-  if (left < 2 * MINUTE_MS) await wait(left + 1000);
+  if (left < 4 * MINUTE_MS) await wait(left + 1000);
+  return serverWithFeeds([writeFeed(FEED)]);
 }
 
-describeApp(
-  'Product Detail on a feed',
-  { startServer: () => serverWithFeeds([writeFeed(FEED)]) },
-  (app) => {
-    it('check 2: orders by price, and equal prices by delivery time', async (t) => {
-      await awayFromMidnight();
-      const { page } = await app.open(t, { path: DOLO });
-      await comparisonDone(page);
-      const [first, second, third, ...rest] = await offerTexts(page);
-      assert.match(first, /Cheapest.*Fastest.*Blinkit in 10 min ₹199 /);
-      assert.match(second, /Apollo Pharmacy today ₹199 /);
-      assert.match(third, /Netmeds in 3 days ₹210 /);
-      assert.deepEqual(rest, []);
-      assert.equal(await page.getByText('Sample prices').count(), 0);
-    });
+describeApp('Product Detail on a feed', { startServer: serverForToday }, (app) => {
+  it('check 2: orders by price, and equal prices by delivery time', async (t) => {
+    const { page } = await app.open(t, { path: DOLO });
+    await comparisonDone(page);
+    const [first, second, third, ...rest] = await offerTexts(page);
+    assert.match(first, /Cheapest.*Fastest.*Blinkit in 10 min ₹199 /);
+    assert.match(second, /Apollo Pharmacy today ₹199 /);
+    assert.match(third, /Netmeds in 3 days ₹210 /);
+    assert.deepEqual(rest, []);
+    assert.equal(await page.getByText('Sample prices').count(), 0);
+  });
 
-    it('check 3: shows a discount only below the MRP', async (t) => {
-      const { page } = await app.open(t, { path: '/product/shelcal-500-tablet-15' });
-      await comparisonDone(page);
-      const offers = await offerTexts(page);
-      assert.match(
-        offers.find((text) => text.includes('Apollo')),
-        /₹400 MRP ₹500 20% off/,
-      );
-      assert.doesNotMatch(
-        offers.find((text) => text.includes('Netmeds')),
-        /off|MRP/,
-      );
-    });
+  it('check 3: shows a discount only below the MRP', async (t) => {
+    const { page } = await app.open(t, { path: '/product/shelcal-500-tablet-15' });
+    await comparisonDone(page);
+    const offers = await offerTexts(page);
+    assert.match(
+      offers.find((text) => text.includes('Apollo')),
+      /₹400 MRP ₹500 20% off/,
+    );
+    assert.doesNotMatch(
+      offers.find((text) => text.includes('Netmeds')),
+      /off|MRP/,
+    );
+  });
 
-    it('puts sold-out and old offers last, with no badge, however cheap', async (t) => {
-      const { page } = await app.open(t, { path: '/product/shelcal-500-tablet-15' });
-      await comparisonDone(page);
-      const [, , soldOut, old] = await offerTexts(page);
-      assert.match(soldOut, /^PE PharmEasy Out of stock ₹350/);
-      assert.match(old, /Updated 3 days ago T1 Tata 1mg/);
-      assert.doesNotMatch(old, /Cheapest/);
-      assert.match(await page.getByTestId('summary-bar').innerText(), /₹400/);
-      await assertAccessible(page);
-    });
+  it('puts sold-out and old offers last, with no badge, however cheap', async (t) => {
+    const { page } = await app.open(t, { path: '/product/shelcal-500-tablet-15' });
+    await comparisonDone(page);
+    const [, , soldOut, old] = await offerTexts(page);
+    assert.match(soldOut, /^PE PharmEasy Out of stock ₹350/);
+    assert.match(old, /Updated 3 days ago T1 Tata 1mg/);
+    assert.doesNotMatch(old, /Cheapest/);
+    assert.match(await page.getByTestId('summary-bar').innerText(), /₹400/);
+    await assertAccessible(page);
+  });
 
-    it('offers ten search links, and no verdict, when no store can be asked', async (t) => {
-      const { page, storeVisits } = await app.open(t, { path: '/product/dolo-500-tablet-15' });
-      await see(page, 'See the price at each store');
-      assert.equal(await page.getByTestId('other-store').count(), 10);
-      assert.equal(await page.getByText('Not available at your PIN').count(), 0);
-      await assertAccessible(page);
+  it('offers ten search links, and no verdict, when no store can be asked', async (t) => {
+    const { page, storeVisits } = await app.open(t, { path: '/product/dolo-500-tablet-15' });
+    await see(page, 'See the price at each store');
+    assert.equal(await page.getByTestId('other-store').count(), 10);
+    assert.equal(await page.getByText('Not available at your PIN').count(), 0);
+    await assertAccessible(page);
 
-      await button(page, 'Search at Amazon').click();
-      await eventually(() => assert.match(storeVisits.join(), /amazon\.in\/s\?k=dolo/i));
-    });
-  },
-);
+    await button(page, 'Search at Amazon').click();
+    await eventually(() => assert.match(storeVisits.join(), /amazon\.in\/s\?k=dolo/i));
+  });
+});
 
 const realListings = () =>
   serverWithFeeds(

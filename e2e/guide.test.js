@@ -3,13 +3,13 @@ import { after, test } from 'node:test';
 import { MODEL_ANSWER, completion, startModelServer } from '../server/guide/testing/modelServer.js';
 import { assertAccessible } from './support/accessibility.js';
 import { SMALL_PHONE, describeApp, eventually, sampleServer, see } from './support/app.js';
+import { button, goOffline, openTab } from './support/shopper.js';
 
 const TIRED = 'what helps with tiredness';
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function openGuide(app, t, options) {
   const session = await app.open(t, options);
-  await session.page.getByRole('tab', { name: 'Guide' }).click();
+  await openTab(session.page, 'Guide');
   return session;
 }
 
@@ -79,7 +79,7 @@ describeApp('the Guide with no model', {}, (app) => {
   test('Ask is disabled offline, and the question is kept', async (t) => {
     const { page, context } = await openGuide(app, t);
     await page.getByLabel('Your question').fill(TIRED);
-    await context.setOffline(true);
+    await goOffline(page);
     await see(page, 'Connect to ask a question');
     assert.ok(await button(page, 'Ask').isDisabled());
 

@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertAccessible } from './support/accessibility.js';
 import { PHONE, SMALL_PHONE, TABLET, describeApp, enterPin, see } from './support/app.js';
-import { button, comparisonDone, productRows, searchFor } from './support/shopper.js';
+import { button, comparisonDone, leaveBy, productRows, searchFor } from './support/shopper.js';
+
+const WHEY = {
+  id: 'on-gold-standard-100-whey-double-rich-chocolate-2lb',
+  label: /Double Rich Chocolate, 2 lb/,
+};
 
 describeApp('Every screen of the shopping path', {}, (app) => {
   for (const viewport of [SMALL_PHONE, PHONE, TABLET]) {
@@ -17,13 +22,15 @@ describeApp('Every screen of the shopping path', {}, (app) => {
       await button(page, 'Protein').click();
       await see(page, 'lowest price', { exact: true });
       await assertAccessible(page);
-      await button(page, 'Back').click();
+      await leaveBy(page, 'Back');
 
+      await app.server.hearAllStores(`/product/${WHEY.id}`, '560001');
       await searchFor(page, 'gold standard double rich');
-      await productRows(page).first().waitFor();
+      const whey = productRows(page).and(page.getByLabel(WHEY.label));
+      await whey.waitFor();
       await assertAccessible(page);
 
-      await productRows(page).first().click();
+      await whey.click();
       await comparisonDone(page);
       await button(page, 'Save').click();
       await assertAccessible(page);

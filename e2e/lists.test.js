@@ -6,6 +6,8 @@ import {
   DOLO,
   button,
   comparisonDone,
+  goOffline,
+  leaveBy,
   productRows,
   scrollDown,
   searchFor,
@@ -29,6 +31,20 @@ describeApp('Search, categories and Home', {}, (app) => {
     await page.getByRole('searchbox').fill('vi');
     await productRows(page).first().waitFor();
     assert.deepEqual([...new Set(queries)], ['vi']);
+  });
+
+  it('starts a new search at its first result', async (t) => {
+    const { page } = await app.open(t);
+    await searchFor(page, 'tablet');
+    await productRows(page).nth(9).waitFor();
+    await scrollDown(page);
+    await eventually(async () => assert.ok((await productRows(page).first().boundingBox()).y < 0));
+
+    await page.getByRole('searchbox').fill('whey');
+    await eventually(async () => {
+      assert.match(await productRows(page).first().innerText(), /Protein|Whey/i);
+      assert.ok((await productRows(page).first().boundingBox()).y > 0);
+    });
   });
 
   it('suggests scanning when nothing matches, and remembers a submitted search', async (t) => {
@@ -84,20 +100,20 @@ describeApp('Search, categories and Home', {}, (app) => {
   });
 
   it('keeps saved and recent products, which open offline', async (t) => {
-    const { page, context } = await app.open(t, { path: DOLO });
+    const { page } = await app.open(t, { path: DOLO });
     await comparisonDone(page);
     await button(page, 'Save').click();
     await page.goto('/');
     await page.getByTestId('recent-product').waitFor();
 
-    await context.setOffline(true);
+    await goOffline(page);
     await see(page, "You're offline");
     await assertAccessible(page);
     await productRows(page).click();
     await page.getByTestId('offer').first().waitFor();
 
     await button(page, 'Remove from saved').click();
-    await button(page, 'Back').click();
+    await leaveBy(page, 'Back');
     await see(page, 'Tap the heart on a product');
   });
 
@@ -111,7 +127,7 @@ describeApp('Search, categories and Home', {}, (app) => {
 
   it('says that a list needs a connection, and loads it when there is one', async (t) => {
     const { page, context } = await app.open(t);
-    await context.setOffline(true);
+    await goOffline(page);
     await button(page, 'Protein').click();
     await button(page, 'Try again').waitFor();
     await assertAccessible(page);

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertAccessible } from './support/accessibility.js';
 import { SMALL_PHONE, describeApp, enterPin, eventually, see } from './support/app.js';
-import { DOLO, button, changePin, comparisonDone } from './support/shopper.js';
+import { DOLO, button, changePin, comparisonDone, goOffline, leaveBy } from './support/shopper.js';
 
 describeApp('PIN entry and addresses', {}, (app) => {
   it('check 1: takes only a valid PIN with the disclaimer ticked, then opens Home', async (t) => {
@@ -31,13 +31,15 @@ describeApp('PIN entry and addresses', {}, (app) => {
   });
 
   it('keeps the checkbox still while the hint gives way to a place or an error', async (t) => {
-    const { page, context } = await app.open(t, { viewport: SMALL_PHONE, pin: null });
+    const { page } = await app.open(t, { viewport: SMALL_PHONE, pin: null });
     const held = [];
     await page.route('**/pins/*', (route) => held.push(route));
     const field = page.getByLabel('Delivery PIN code');
     const understand = page.getByRole('checkbox', { name: 'I understand' });
     const gap = async () => (await understand.boundingBox()).y - (await field.boundingBox()).y;
     const atFirst = await gap();
+    const { y, height } = await understand.boundingBox();
+    assert.ok(y + height < (await button(page, 'Continue').boundingBox()).y, 'in view at first');
 
     for (const [pin, answer, message] of [
       ['560001', (route) => route.continue(), 'Bengaluru, Karnataka'],
@@ -47,7 +49,6 @@ describeApp('PIN entry and addresses', {}, (app) => {
     ]) {
       await field.fill(pin);
       await eventually(() => assert.equal(held.length, 1));
-      await understand.scrollIntoViewIfNeeded();
       const whileWaiting = await understand.boundingBox();
       await answer(held.pop());
       await see(page, message);
@@ -55,12 +56,26 @@ describeApp('PIN entry and addresses', {}, (app) => {
       assert.equal(await gap(), atFirst, message);
     }
 
-    await context.setOffline(true);
+    await goOffline(page);
     await see(page, "You're offline");
     assert.equal(await gap(), atFirst);
     await field.fill('0');
     await see(page, 'does not start with 0');
     assert.equal(await gap(), atFirst);
+  });
+
+  it('moves nothing when the icon font arrives late', async (t) => {
+    let release;
+    const allowed = new Promise((resolve) => (release = resolve));
+    const prepare = ({ page }) =>
+      page.route('**/*.ttf*', (route) => allowed.then(() => route.continue()));
+    const { page } = await app.open(t, { pin: null, prepare });
+    const title = page.getByText('I understand');
+    const before = await title.boundingBox();
+
+    release();
+    await see(page, /[\ue000-\uf8ff]/);
+    assert.deepEqual(await title.boundingBox(), before);
   });
 
   it('keeps the old PIN when the new one is unserviceable', async (t) => {
@@ -69,13 +84,13 @@ describeApp('PIN entry and addresses', {}, (app) => {
     await see(page, "We don't have prices for this PIN");
     await assertAccessible(page);
 
-    await button(page, 'Back').click();
+    await leaveBy(page, 'Back');
     await see(page, '560001', { exact: true });
   });
 
   it('explains being offline, and carries on when the connection returns', async (t) => {
     const { page, context } = await app.open(t);
-    await context.setOffline(true);
+    await goOffline(page);
     await changePin(page, '110001');
     await see(page, 'Connect to the internet so that we can check this PIN');
 
@@ -88,7 +103,7 @@ describeApp('PIN entry and addresses', {}, (app) => {
     await comparisonDone(page);
     assert.equal(new URL(page.url()).pathname, DOLO);
 
-    await button(page, 'Back').click();
+    await leaveBy(page, 'Back');
     await see(page, 'Categories');
   });
 

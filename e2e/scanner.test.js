@@ -5,7 +5,7 @@ import { assertAccessible } from './support/accessibility.js';
 import { describeApp, eventually, see } from './support/app.js';
 import { fakeCamera } from './support/fakeCamera.js';
 import { serverWithFeeds, writeFeed } from './support/feeds.js';
-import { button } from './support/shopper.js';
+import { button, leaveBy } from './support/shopper.js';
 
 const UNKNOWN_CODE = '8901234567890';
 const NAMED_CODE = '8909876543210';
@@ -37,7 +37,7 @@ describeApp('Scanner', { startServer, browserArgs: camera.args }, (app) => {
     await page.getByRole('heading', { name: product.name }).waitFor();
     await page.waitForURL(`**/product/${product.id}`);
 
-    await button(page, 'Back').click();
+    await leaveBy(page, 'Back');
     await see(page, 'Categories');
   });
 

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import axe from 'axe-core';
+import { eventually } from './app.js';
 
 const TOUCH_TARGET = 44;
 
@@ -31,8 +32,12 @@ function layoutFaults(touchTarget) {
   return faults;
 }
 
-/** Nothing serious from axe-core, every control 44 dp or more, and nothing past the screen's edge. */
-export async function assertAccessible(page) {
-  assert.deepEqual(await seriousViolations(page), []);
-  assert.deepEqual(await page.evaluate(layoutFaults, TOUCH_TARGET), []);
-}
+/**
+ * Nothing serious from axe-core, every control 44 dp or more, and nothing past the screen's edge.
+ * A screen that is still changing, as when a toast fades in, is looked at again.
+ */
+export const assertAccessible = (page) =>
+  eventually(async () => {
+    assert.deepEqual(await seriousViolations(page), []);
+    assert.deepEqual(await page.evaluate(layoutFaults, TOUCH_TARGET), []);
+  });

@@ -35,6 +35,7 @@ export async function withGate(server) {
 
   return {
     url: `http://127.0.0.1:${proxy.address().port}`,
+    hearAllStores: server.hearAllStores,
     next: () =>
       eventually(() => held.shift() ?? Promise.reject(new Error('No offers were asked for.'))),
     stop() {

@@ -1,3 +1,5 @@
+import { leaveBy } from './shopper.js';
+
 /** Fills in a new reminder's editor. `without` names the days to leave out. */
 export async function fillReminder(page, { name, times = ['08:00'], without = [] }) {
   await page.getByLabel('Supplement name').fill(name);
@@ -12,6 +14,6 @@ export async function fillReminder(page, { name, times = ['08:00'], without = []
 export async function addReminder(page, reminder) {
   await page.getByRole('button', { name: 'Add reminder' }).click();
   await fillReminder(page, reminder);
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await leaveBy(page, 'Save');
   await page.getByLabel('Supplement name').waitFor({ state: 'detached' });
 }

@@ -14,8 +14,23 @@ export const offerStores = (page) => page.getByTestId('offer').locator('h2').all
 
 export const comparisonDone = (page) => see(page, 'Prices last updated');
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Presses a button that closes the screen, and waits for the browser's history to follow. */
+export async function leaveBy(page, name) {
+  const from = await page.evaluate(() => location.href);
+  await button(page, name).click();
+  await page.waitForFunction((address) => location.href !== address, from);
+}
+
+/** Cuts the connection once the icon font is in, since its library throws if it cannot load. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => [...document.fonts].some((font) => font.status === 'loaded'));
+  await page.context().setOffline(true);
+}
+
 export async function searchFor(page, text) {
-  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTab(page, 'Search');
   await page.getByRole('searchbox').fill(text);
 }
 

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { radius, space, tones } from '../styles';
 import AppText from './AppText';
 import Button from './Button';
@@ -7,29 +8,34 @@ import Icon from './Icon';
 const ICONS = { good: 'checkmark-circle', warning: 'warning', error: 'alert-circle' };
 
 /** A tinted message. `action` is `{ title, onPress }`. */
-const Banner = ({ tone = 'info', icon, action, style, children }) => (
-  <View
-    role={tone === 'error' ? 'alert' : 'status'}
-    style={[styles.banner, { backgroundColor: tones[tone].tint }, style]}
-  >
-    <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} size={18} color={tones[tone].text} />
-    <AppText variant="caption" color={tones[tone].text} style={styles.message}>
-      {children}
-    </AppText>
-    {action && <Button variant="plain" compact style={styles.action} {...action} />}
-  </View>
-);
+const Banner = ({ tone = 'info', icon, action, style, children }) => {
+  const { cramped } = useLayout();
+  const { text, tint } = tones[tone];
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live={tone === 'error' ? 'assertive' : 'polite'}
+      style={[styles.banner, { backgroundColor: tint }, style]}
+    >
+      <View style={styles.row}>
+        <Icon name={icon ?? ICONS[tone] ?? 'information-circle'} size={18} color={text} />
+        <AppText variant="caption" color={text} style={styles.message}>
+          {children}
+        </AppText>
+        {action && !cramped && <Button variant="plain" compact style={styles.beside} {...action} />}
+      </View>
+      {action && cramped && <Button variant="plain" compact style={styles.below} {...action} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    borderRadius: radius.card,
-  },
+  banner: { borderRadius: radius.card },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.md },
   message: { flex: 1, paddingVertical: space.md },
-  action: { marginRight: -space.md, maxWidth: '45%' },
+  beside: { marginRight: -space.md, maxWidth: '45%' },
+  below: { alignSelf: 'flex-end', marginTop: -space.md },
 });
 
 export default Banner;

@@ -4,8 +4,19 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-/** A pill. Give `role` 'radio' or 'checkbox' where `selected` is a choice to be announced. */
-const Chip = ({ title, icon, trailingIcon, selected = false, role = 'button', ...props }) => {
+/**
+ * A pill. Give `role` 'radio' or 'checkbox' where `selected` is a choice to be announced. A `round`
+ * one holds two letters, and needs no gap beside it.
+ */
+const Chip = ({
+  title,
+  icon,
+  trailingIcon,
+  round,
+  selected = false,
+  role = 'button',
+  ...props
+}) => {
   const color = selected ? colors.onDark : colors.secondaryOnTint;
 
   return (
@@ -16,7 +27,7 @@ const Chip = ({ title, icon, trailingIcon, selected = false, role = 'button', ..
       style={styles.target}
       {...props}
     >
-      <View style={[styles.pill, selected && styles.selected]}>
+      <View style={[styles.pill, round && styles.round, selected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={color} />}
         <AppText variant="caption" strong color={color} numberOfLines={1} style={styles.title}>
           {title}
@@ -41,6 +52,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.fill,
   },
+  round: { minHeight: 40, marginHorizontal: space.xxs, paddingHorizontal: space.xs },
   selected: { backgroundColor: colors.accent, borderColor: colors.accent },
   title: { flexShrink: 1 },
 });

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useNow } from '../hooks/useNow';
 import { useOnline } from '../hooks/useOnline';
 import { usePullToRefresh } from '../hooks/usePullToRefresh';
@@ -14,6 +15,14 @@ const PagedProducts = ({ list, empty, onOpen, ...listProps }) => {
   const online = useOnline();
   const pull = usePullToRefresh(list.refresh, list.loading);
   const hasRows = list.items.length > 0;
+
+  // A new search starts at its best match, however far the last one was scrolled.
+  const grid = useRef(null);
+  const lastSource = useRef(null);
+  useEffect(() => {
+    if (lastSource.current) grid.current.scrollToOffset({ offset: 0, animated: false });
+    lastSource.current = list.source;
+  }, [list.source]);
 
   const handleOpen = (product) => {
     // The comparison is about to fetch this product's prices, which its row should then show.
@@ -41,6 +50,7 @@ const PagedProducts = ({ list, empty, onOpen, ...listProps }) => {
     <>
       {list.items.some(showsSamplePrice) && <SampleNotice />}
       <ProductGrid
+        ref={grid}
         products={list.items}
         now={now}
         onOpen={handleOpen}

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '../hooks/useLayout';
 import { useOpenProduct } from '../hooks/useOpenProduct';
 import { colors, space } from '../styles';
 import { listPriceText } from '../utils/listPrice';
@@ -15,6 +16,7 @@ import ProductImage from './ProductImage';
  */
 const ProductRow = ({ product, now, onOpen, style }) => {
   const openProduct = useOpenProduct();
+  const { cramped } = useLayout();
   const price = now && listPriceText(product, now);
   const facts = joinFacts(product.packSize, product.brand);
 
@@ -49,7 +51,7 @@ const ProductRow = ({ product, now, onOpen, style }) => {
           </View>
         )}
       </View>
-      <Icon name="chevron-forward" size={18} />
+      {!cramped && <Icon name="chevron-forward" size={18} />}
     </Card>
   );
 };

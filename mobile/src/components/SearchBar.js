@@ -4,7 +4,7 @@ import { colors, radius, sizes, space } from '../styles';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export const SEARCH_PROMPT = 'Search by name or brand';
+export const SEARCH_PROMPT = 'Find a product';
 
 /** The grey pill around a search field, or around Home's way to one, with the scan button. */
 const SearchBar = ({ focused, children }) => {

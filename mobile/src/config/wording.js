@@ -7,4 +7,6 @@ export const DISCLAIMER =
 
 export const SAMPLE_NOTICE = 'Sample prices, not real offers';
 
+export const NOT_SAVED = "Couldn't save on this device. Free some space, or reopen the app.";
+
 export const UNSERVICEABLE = "We don't have prices for this PIN";

@@ -57,6 +57,8 @@ export function useProductPages(fetchPage, pin) {
     ...useArrivingPrices(failure && !isCurrent ? NO_ITEMS : list.items, pin),
     /** Goes up each time the list starts again from its first page. */
     loadNumber: list.loadNumber,
+    /** The `fetchPage` that the rows came from. */
+    source: list.fetchPage,
     loading,
     loadingMore: loading && cursor.page > 1,
     discovering,

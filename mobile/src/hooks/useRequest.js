@@ -2,6 +2,10 @@ import { useCallback, useEffect, useState } from 'react';
 import { failureOf } from '../services/api';
 import { useNetworkStore } from '../state/networkStore';
 
+// The system reports a connection before it carries requests, so the first tries may fail.
+const SETTLING_MS = 10_000;
+const SETTLING_RETRY_MS = 2000;
+
 /**
  * Runs `request(signal)`, a memoised function or null, and again on `retry` or, after a failure,
  * when the connection returns. An answer is only given for the current `request`, so a late one
@@ -38,7 +42,12 @@ export function useRequest(request) {
 
   useEffect(() => {
     if (failure !== 'unreachable') return undefined;
-    return useNetworkStore.subscribe(({ online }) => online && retry());
+    const { online, reconnectedAt } = useNetworkStore.getState();
+    if (online && Date.now() - reconnectedAt < SETTLING_MS) {
+      const timer = setTimeout(retry, SETTLING_RETRY_MS);
+      return () => clearTimeout(timer);
+    }
+    return useNetworkStore.subscribe((network) => network.online && retry());
   }, [failure, retry]);
 
   return {

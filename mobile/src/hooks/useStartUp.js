@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { watchNetwork } from '../state/networkStore';
+import { checkNetwork, watchNetwork } from '../state/networkStore';
 import { followOtherTabs, loadAllStores } from '../state/persistedStore';
+import { useForeground } from './useForeground';
 
 SplashScreen.preventAutoHideAsync().catch(() => {});
 
@@ -19,6 +20,7 @@ export function useStartUp() {
     });
   }, []);
   useEffect(watchNetwork, []);
+  useForeground(checkNetwork);
   useEffect(followOtherTabs, []);
 
   return ready;

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { getTrackingStatus } from '../services/tracking';
-import { useWhenActive } from './useWhenActive';
+import { useForeground } from './useForeground';
 
 /** Read again on each return, since it changes on other screens and in the system's settings. */
 export function useTrackingStatus() {
@@ -11,7 +11,7 @@ export function useTrackingStatus() {
   }, []);
 
   useFocusEffect(refresh);
-  useWhenActive(refresh);
+  useForeground(refresh);
 
   return status;
 }

@@ -6,7 +6,7 @@ import HomeScreen from '../screens/home/HomeScreen';
 import RemindersScreen from '../screens/reminders/RemindersScreen';
 import SearchScreen from '../screens/search/SearchScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
-import { colors, typography } from '../styles';
+import { colors, space, typography } from '../styles';
 
 const Tab = createBottomTabNavigator();
 
@@ -33,7 +33,9 @@ const TabNavigator = () => {
           ...typography.small,
           fontFamily: 'System',
           fontWeight: '500',
+          // "Reminders" needs the item's padding too at 320 dp.
           maxWidth: '130%',
+          marginHorizontal: -space.xs,
         },
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom, borderTopColor: colors.hairline },

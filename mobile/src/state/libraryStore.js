@@ -8,7 +8,9 @@ const entrySchema = (moment) =>
   object({
     productId: string().required(),
     [moment]: momentSchema.required(),
-    product: productSchema.shape({ otherPacks: array(productSchema.required()) }).required(),
+    product: productSchema
+      .shape({ otherPacks: array(productSchema.required()).required() })
+      .required(),
   });
 
 export const findInLibrary = ({ saved, recent }, productId) =>

@@ -1,14 +1,23 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { create } from 'zustand';
 
-export const useNetworkStore = create(() => ({ online: true }));
+/** `reconnectedAt` is when the connection last came back (epoch ms). */
+export const useNetworkStore = create(() => ({ online: true, reconnectedAt: 0 }));
 
-const record = ({ isConnected, isInternetReachable }) =>
-  useNetworkStore.setState({ online: isConnected !== false && isInternetReachable !== false });
+function record({ isConnected, isInternetReachable }) {
+  const online = isConnected !== false && isInternetReachable !== false;
+  useNetworkStore.setState((last) => ({
+    online,
+    reconnectedAt: online && !last.online ? Date.now() : last.reconnectedAt,
+  }));
+}
+
+/** Asks the system afresh, since an app in the background may not hear of a change. */
+export const checkNetwork = () => getNetworkStateAsync().then(record, () => {});
 
 /** Follows the connection until the returned function is called. */
 export function watchNetwork() {
-  getNetworkStateAsync().then(record, () => {});
+  checkNetwork();
   const listener = addNetworkStateListener(record);
   return () => listener.remove();
 }

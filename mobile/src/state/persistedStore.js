@@ -2,11 +2,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
+import { NOT_SAVED } from '../config/wording';
 import { showError } from '../services/toast';
 
 export const STORAGE_PREFIX = 'supplement-prices/';
 
 const stores = [];
+// Keys that the device failed to read. Their data may be whole, so nothing is written over it.
+const unreadKeys = new Set();
+
+const keyOf = (store) => store.persist.getOptions().name;
+
+export const wasRead = (store) => !unreadKeys.has(keyOf(store));
 
 function passes(schema, value) {
   try {
@@ -28,22 +35,36 @@ export const storedList = (schema) => ({
   restore: (list) => (Array.isArray(list) ? list.filter((item) => passes(schema, item)) : []),
 });
 
+async function read(key) {
+  try {
+    const text = await AsyncStorage.getItem(key);
+    unreadKeys.delete(key);
+    return text;
+  } catch {
+    unreadKeys.add(key);
+    return null;
+  }
+}
+
+async function write(key, text) {
+  if (unreadKeys.has(key)) return false;
+  try {
+    await AsyncStorage.setItem(key, text);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const storageFor = ({ quiet }) => ({
-  async getItem(key) {
-    try {
-      return JSON.parse(await AsyncStorage.getItem(key));
-    } catch {
-      return null;
-    }
-  },
+  getItem: (key) =>
+    read(key)
+      .then(JSON.parse)
+      .catch(() => null),
   async setItem(key, value) {
-    try {
-      await AsyncStorage.setItem(key, JSON.stringify(value));
-      return true;
-    } catch {
-      if (!quiet) showError("Couldn't save on this device. Free some space and try again.");
-      return false;
-    }
+    const written = await write(key, JSON.stringify(value));
+    if (!written && !quiet) showError(NOT_SAVED);
+    return written;
   },
   removeItem: (key) => AsyncStorage.removeItem(key),
 });
@@ -88,13 +109,14 @@ export const loadAllStores = () => Promise.all(stores.map((store) => store.persi
 export function followOtherTabs() {
   if (Platform.OS !== 'web') return undefined;
   const handleChange = ({ key }) =>
-    stores.find((store) => store.persist.getOptions().name === key)?.persist.rehydrate();
+    stores.find((store) => keyOf(store) === key)?.persist.rehydrate();
   window.addEventListener('storage', handleChange);
   return () => window.removeEventListener('storage', handleChange);
 }
 
 /** Empties every store, in memory and in storage. With no PIN left, PIN entry opens by itself. */
 export async function resetAllStores() {
+  unreadKeys.clear();
   await Promise.all(stores.map((store) => store.setState(store.getInitialState(), true)));
-  await AsyncStorage.multiRemove(stores.map((store) => store.persist.getOptions().name));
+  await AsyncStorage.multiRemove(stores.map(keyOf));
 }

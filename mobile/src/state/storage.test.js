@@ -90,6 +90,16 @@ describe('damaged storage', () => {
     expect(screen.getByLabelText('Delivery PIN code')).toBeTruthy();
   });
 
+  it('writes nothing over data that the device failed to read', async () => {
+    Object.keys(STORES).forEach(() => AsyncStorage.getItem.mockRejectedValueOnce(new Error('I/O')));
+    await loadAllStores();
+    expect(await useLibraryStore.getState().save(VITAMIN_D)).toBe(false);
+
+    await loadAllStores();
+    expect(useLibraryStore.getState()).toMatchObject(storedState('library'));
+    expect(await useLibraryStore.getState().save(VITAMIN_D)).toBe(true);
+  });
+
   it('says so when a save does not reach storage', async () => {
     const show = jest.spyOn(Toast, 'show');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('full'));

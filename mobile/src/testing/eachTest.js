@@ -8,4 +8,8 @@ globalThis.console.warn = (message, ...more) => {
   if (!String(message).startsWith('InteractionManager has been deprecated')) warn(message, ...more);
 };
 
-beforeEach(() => jest.clearAllMocks());
+// Timers run only when a test lets time pass, so neither the machine's load nor the date matters.
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
+  jest.clearAllMocks();
+});

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import App from '../../App';
 import { resetAllStores } from '../state/persistedStore';
 import { useProfileStore } from '../state/profileStore';
@@ -18,5 +19,15 @@ export async function renderApp() {
   await screen.findAllByRole('heading');
 }
 
-/** Presses the control with this label, once there is one. */
-export const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
+/** Presses the control with this label, once there is one, and lets its work be drawn. */
+export async function press(label) {
+  const control = await screen.findByLabelText(label);
+  await act(async () => fireEvent.press(control));
+}
+
+export const returnToForeground = () =>
+  act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === 'change') listener('active');
+    }
+  });

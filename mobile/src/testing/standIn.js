@@ -67,12 +67,13 @@ const wait = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
  * Answers the app's API calls from fixed data, in place of the server.
  *
  * Set `delayMs` for a slow server (past a call's timeout, it times out), `setOffline(true)` for no
- * connection, and `on(path, reply)` for any other answer, such as `{ status: 429 }`. A reply may be
- * a function of the call, and may be async. PINs other than those in `PLACES` are unserviceable.
+ * connection, `setUnreachable(true)` for the same without the system saying so, and
+ * `on(path, reply)` for any other answer, such as `{ status: 429 }`. A reply may be a function of
+ * the call, and may be async. PINs other than those in `PLACES` are unserviceable.
  */
 export function installStandIn() {
   const replies = new Map();
-  let offline = false;
+  let unreachable = false;
   const standIn = {
     products: [VITAMIN_C, VITAMIN_D, PARACETAMOL],
     offers: fixedOffers,
@@ -80,14 +81,15 @@ export function installStandIn() {
     calls: [],
     callsTo: (url) => standIn.calls.filter((call) => call.url === url),
     on: (url, reply) => replies.set(url, reply),
+    setUnreachable: (value) => (unreachable = value),
     setOffline(value) {
-      offline = value;
-      useNetworkStore.setState({ online: !value });
+      unreachable = value;
+      useNetworkStore.setState({ online: !value, reconnectedAt: 0 });
     },
   };
 
   api.defaults.adapter = async (config) => {
-    if (offline) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (unreachable) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const { url, params = {}, data: body } = config;
     const call = { url, params, body: body && JSON.parse(body), config };
     standIn.calls.push(call);

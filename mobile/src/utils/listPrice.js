@@ -24,7 +24,8 @@ export function listPriceText(item, now) {
   return { figure, note: isRecent ? 'lowest price' : `lowest price ${age}` };
 }
 
-export const showsSamplePrice = (item) => item.sample && item.lowestPrice != null;
+/** True before the price arrives too, so that the notice does not push the rows down later. */
+export const showsSamplePrice = (item) => Boolean(item.sample);
 
 const standing = (item) => (item.lowestPrice == null ? 2 : Number(Boolean(item.lowestPriceStale)));
 

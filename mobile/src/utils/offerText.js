@@ -20,6 +20,8 @@ export function discountText({ price, mrp }) {
   return percent && `${percent}% off`;
 }
 
+export const hasFee = ({ fees }) => fees?.delivery > 0;
+
 /** Null when the fee is unknown, which is not the same as free. */
 export function feeText({ fees }) {
   if (fees?.delivery == null) return null;

@@ -5,6 +5,9 @@ export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 /** "1 store", "7 stores". */
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** Keeps "in 15 min" on one line where the text around it wraps. */
+export const unbrokenTimes = (text) => text.replace(/\b(in) (\d+) /gi, '$1\u00a0$2\u00a0');
+
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** "Dolo 650 Tablet, 15 tablets". */

@@ -5,8 +5,7 @@ import { useGuideStore } from '../../state/guideStore';
 import { useProfileStore } from '../../state/profileStore';
 import { VITAMIN_D } from '../../testing/fixedData';
 import { RESOLVED_ANSWER, holdAnswer } from '../../testing/guideData';
-import { pressAndSettle as press } from '../../testing/pressAndSettle';
-import { freshInstall, renderApp } from '../../testing/renderApp';
+import { freshInstall, press, renderApp } from '../../testing/renderApp';
 
 const QUESTION = 'what helps with tiredness';
 const exchanges = () => useGuideStore.getState().exchanges;
@@ -78,13 +77,11 @@ test.each([
 });
 
 test('after 30 s a question has failed, and Retry answers it in place', async () => {
-  jest.useFakeTimers();
   standIn.delayMs = 60_000;
   askGuide(QUESTION);
   await jest.advanceTimersByTimeAsync(29_999);
   expect(exchanges()).toMatchObject([{ status: 'pending' }]);
   await jest.advanceTimersByTimeAsync(1);
-  jest.useRealTimers();
 
   standIn.delayMs = 0;
   await openGuide();

@@ -9,8 +9,8 @@ import { categoryLooks, space } from '../../styles';
 
 const CategoryGrid = () => {
   const navigation = useNavigation();
-  const { tablet, cramped } = useLayout();
-  const phoneColumns = cramped ? 2 : 4;
+  const { tablet, narrow, largeText } = useLayout();
+  const phoneColumns = (largeText && 2) || (narrow && 3) || 4;
   const width = `${100 / (tablet ? CATEGORIES.length : phoneColumns)}%`;
 
   return (
@@ -23,7 +23,7 @@ const CategoryGrid = () => {
             style={styles.card}
           >
             <IconTile icon={categoryLooks[id].icon} look={categoryLooks[id]} size={44} round />
-            <AppText variant={tablet || cramped ? 'caption' : 'small'} strong>
+            <AppText variant={tablet || largeText ? 'caption' : 'small'} strong>
               {name}
             </AppText>
           </Card>

@@ -6,6 +6,7 @@ import EmptyState from '../../components/EmptyState';
 import PagedProducts from '../../components/PagedProducts';
 import { useProductPages } from '../../hooks/useProductPages';
 import { useSteadyPriceOrder } from '../../hooks/useSteadyPriceOrder';
+import { searchByName } from '../../navigation/searchByName';
 import { fetchCategoryPage } from '../../services/catalogue';
 import { colors, space } from '../../styles';
 
@@ -24,10 +25,7 @@ const CategoryProducts = ({ categoryId, sort, pin, onSortAgain }) => {
     <EmptyState
       icon="basket-outline"
       title="No products in this category for your area yet."
-      action={{
-        title: 'Search by name',
-        onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
-      }}
+      action={searchByName(navigation)}
     />
   );
 

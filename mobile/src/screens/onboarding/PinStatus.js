@@ -1,4 +1,4 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { useLayout } from '../../hooks/useLayout';
@@ -9,8 +9,7 @@ import { colors, space, typography } from '../../styles';
  * a finger is on its way to the checkbox below.
  */
 const PinStatus = ({ error, place, hint }) => {
-  const { fontScale } = useWindowDimensions();
-  const { largeText } = useLayout();
+  const { fontScale, largeText } = useLayout();
   const lines = largeText ? 3 : 2;
   const found = !error && place;
   const color = (error && colors.error) || (found && colors.good) || colors.secondary;
@@ -21,6 +20,7 @@ const PinStatus = ({ error, place, hint }) => {
       <AppText
         variant="caption"
         role={error ? 'alert' : 'status'}
+        aria-live="polite"
         color={color}
         strong={Boolean(found)}
         numberOfLines={lines}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useLayout } from '../../hooks/useLayout';
-import { space, widths } from '../../styles';
+import { colors, space, widths } from '../../styles';
 
 /** One column under a floating bar; on a tablet, the overview and the bar make a side pane. */
 const ComparisonLayout = ({ overview, offers, bar, pull, touchHandlers }) => {
@@ -32,6 +32,7 @@ const ComparisonLayout = ({ overview, offers, bar, pull, touchHandlers }) => {
             style={styles.floating}
             onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
           >
+            <View style={styles.backing} />
             {bar}
           </View>
         )}
@@ -46,6 +47,15 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.side, paddingVertical: space.lg },
   floating: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  // Hides the sliver of the list that would show below the bar.
+  backing: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: -space.md,
+    height: space.xxl,
+    backgroundColor: colors.page,
+  },
 });
 
 export default ComparisonLayout;

@@ -6,12 +6,13 @@ import Badge from '../../components/Badge';
 import Touchable from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
 import { colors, space, tones } from '../../styles';
-import { feeText } from '../../utils/offerText';
+import { feeText, hasFee } from '../../utils/offerText';
+import { unbrokenTimes } from '../../utils/text';
 import Placeholder from './Placeholder';
 
 /** Half of the highlights card. With no offer it shows its `note`, or else waits. */
 const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
-  const { largeText } = useLayout();
+  const { narrow, largeText } = useLayout();
   const cell = [styles.cell, !largeText && styles.half];
 
   if (!offer) {
@@ -46,10 +47,10 @@ const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
       <AppText variant="caption" strong>
         {store}
       </AppText>
-      <AppText variant="caption" color={tones[tone].text}>
-        {line}
+      <AppText variant={narrow ? 'small' : 'caption'} color={tones[tone].text}>
+        {unbrokenTimes(line)}
       </AppText>
-      <AppText variant="small" color={offer.fees?.delivery > 0 ? colors.warning : colors.secondary}>
+      <AppText variant="small" color={hasFee(offer) ? colors.warning : colors.secondary}>
         {fee}
       </AppText>
     </Touchable>

@@ -18,9 +18,7 @@ function describeFastest({ offers, cheapest, fastest, loading, partial }) {
     offer: fastest,
     title: partial ? 'Fastest so far' : settledTitle,
     line:
-      fastest === cheapest
-        ? `No extra cost, ${fastest.etaLabel}`
-        : speedCostText(fastest, cheapest),
+      fastest === cheapest ? `Same offer, ${fastest.etaLabel}` : speedCostText(fastest, cheapest),
   };
 }
 

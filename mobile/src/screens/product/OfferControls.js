@@ -2,11 +2,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { STORES } from '../../../../rules/stores.js';
 import { ageLabel } from '../../../../rules/time.js';
 import AppText from '../../components/AppText';
-import Chip from '../../components/Chip';
 import ChoiceChips from '../../components/ChoiceChips';
 import IconButton from '../../components/IconButton';
 import { colors, sizes, space } from '../../styles';
 import { countOf } from '../../utils/text';
+import FastOnlyChip from './FastOnlyChip';
 
 const SORTS = { cheapest: 'Cheapest', fastest: 'Fastest' };
 
@@ -20,10 +20,7 @@ const OfferControls = ({ view, choice, onChoose, onRefresh }) => (
         value={choice.sort}
         onChange={(sort) => onChoose({ ...choice, sort })}
       />
-      <Chip
-        role="checkbox"
-        title="Fast delivery only"
-        icon={choice.fastOnly ? 'checkmark' : 'flash-outline'}
+      <FastOnlyChip
         selected={choice.fastOnly}
         onPress={() => onChoose({ ...choice, fastOnly: !choice.fastOnly })}
       />
@@ -52,7 +49,7 @@ const OfferControls = ({ view, choice, onChoose, onRefresh }) => (
 );
 
 const styles = StyleSheet.create({
-  controls: { marginTop: -space.xs, marginBottom: -space.md },
+  controls: { marginTop: -space.xs, marginBottom: -space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', zIndex: 1 },
   status: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
   statusText: { flex: 1, paddingVertical: space.md },

@@ -6,6 +6,7 @@ import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
 import IconButton from '../../components/IconButton';
 import { SAMPLE_NOTICE } from '../../config/wording';
+import { useLayout } from '../../hooks/useLayout';
 import { colors, space } from '../../styles';
 import {
   etaText,
@@ -29,6 +30,8 @@ const factsOf = (offer, pin) => ({
 
 /** Everything known about one offer. */
 const OfferDialog = ({ offer, pin, onGo, onClose }) => {
+  const { largeText } = useLayout();
+
   if (!offer) return null;
   const store = storeName(offer.storeId);
   const facts = Object.entries(factsOf(offer, pin)).filter(([, value]) => value);
@@ -48,13 +51,13 @@ const OfferDialog = ({ offer, pin, onGo, onClose }) => {
         <IconButton icon="close" label="Close" onPress={onClose} />
       </View>
       {offer.sample && <Badge title={SAMPLE_NOTICE} tone="warning" icon="flask" />}
-      <OfferPrice offer={offer} inline />
+      <OfferPrice offer={offer} variant="title" inline />
       {facts.map(([name, value]) => (
-        <View key={name} style={styles.fact}>
-          <AppText variant="caption" color={colors.secondary} style={styles.name}>
+        <View key={name} style={!largeText && styles.fact}>
+          <AppText variant="caption" color={colors.secondary} style={!largeText && styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" style={styles.grow}>
+          <AppText variant="caption" style={styles.value}>
             {value}
           </AppText>
         </View>
@@ -78,8 +81,9 @@ const styles = StyleSheet.create({
     marginRight: -space.md,
   },
   grow: { flex: 1 },
+  value: { flexShrink: 1 },
   fact: { flexDirection: 'row', gap: space.sm },
-  name: { width: '30%' },
+  name: { width: '30%', flexShrink: 0 },
 });
 
 export default OfferDialog;

@@ -38,6 +38,7 @@ const OfferList = ({ view, rows, choice, onChoose, onRefresh, ...offerActions })
       now={view.now}
       isCheapest={offer === view.cheapest}
       isFastest={offer === view.fastest}
+      partial={view.partial}
       {...offerActions}
     />
   );

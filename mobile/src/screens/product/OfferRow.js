@@ -14,11 +14,12 @@ import OfferFacts from './OfferFacts';
 import OfferPrice from './OfferPrice';
 import StoreMark from './StoreMark';
 
-const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
-  const { cramped, largeText } = useLayout();
+const OfferRow = ({ offer, now, isCheapest, isFastest, partial, onGo, onInspect }) => {
+  const { narrow, largeText } = useLayout();
   const store = storeName(offer.storeId);
   const badged = isCheapest || isFastest || offer.stale;
   const quick = isBuyable(offer) && isFast(offer);
+  const soFar = partial ? ' so far' : '';
 
   return (
     <Card
@@ -27,8 +28,8 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
     >
       {badged && (
         <View style={styles.badges}>
-          {isCheapest && <Badge title="Cheapest" tone="good" icon="pricetag" />}
-          {isFastest && <Badge title="Fastest" tone="accent" icon="flash" />}
+          {isCheapest && <Badge title={`Cheapest${soFar}`} tone="good" icon="pricetag" />}
+          {isFastest && <Badge title={`Fastest${soFar}`} tone="accent" icon="flash" />}
           {offer.stale && (
             <Badge title={`Updated ${ageLabel(offer.fetchedAt, now)}`} tone="warning" icon="time" />
           )}
@@ -48,11 +49,16 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, onGo, onInspect }) => {
             {offer.inStock ? etaText(offer) : 'Out of stock'}
           </AppText>
         </View>
-        {!cramped && <OfferPrice offer={offer} />}
+        {!largeText && <OfferPrice offer={offer} bare={narrow} />}
       </View>
-      {cramped && <OfferPrice offer={offer} inline />}
+      {largeText && <OfferPrice offer={offer} inline />}
       <View style={largeText ? styles.stacked : styles.bottom}>
-        <OfferFacts offer={offer} onPress={onInspect} style={!largeText && styles.facts} />
+        <OfferFacts
+          offer={offer}
+          withMrp={narrow}
+          onPress={onInspect}
+          style={!largeText && styles.facts}
+        />
         <Button
           title="Go to store"
           label={`Go to store: ${store}`}

@@ -7,6 +7,7 @@ import Unreachable from '../../components/Unreachable';
 import { useComparison } from '../../hooks/useComparison';
 import { useNow } from '../../hooks/useNow';
 import { useProduct } from '../../hooks/useProduct';
+import { searchByName } from '../../navigation/searchByName';
 import Comparison from './Comparison';
 
 /** Asks for the product and its offers side by side, and stands in until the product is known. */
@@ -35,10 +36,7 @@ const ProductDetail = ({ productId, pin }) => {
           icon="help-circle-outline"
           title="Product not found"
           message="This link may be out of date."
-          action={{
-            title: 'Search by name',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
-          }}
+          action={searchByName(navigation)}
         />
       )}
     </Screen>

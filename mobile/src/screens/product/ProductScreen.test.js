@@ -1,23 +1,22 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { RefreshControl, Share } from 'react-native';
 import { MINUTE_MS } from '../../../../rules/time.js';
 import { useLibraryStore } from '../../state/libraryStore';
 import { useOfferCacheStore } from '../../state/offerCacheStore';
 import { useProfileStore } from '../../state/profileStore';
 import { PLACES, VITAMIN_C, fixedOffers, offerFor } from '../../testing/fixedData';
-import { freshInstall, press, renderApp } from '../../testing/renderApp';
+import { freshInstall, press, renderApp, returnToForeground } from '../../testing/renderApp';
 import { asStream, offerLines } from '../../testing/standIn';
 
 const NOT_AVAILABLE = 'Not available at your PIN';
 
 let standIn;
 beforeEach(async () => {
-  jest.useFakeTimers();
   standIn = await freshInstall();
   await useLibraryStore.getState().save(VITAMIN_C);
 });
-afterEach(() => jest.useRealTimers());
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const answerWith = (lines) => standIn.on('/offers', { data: asStream(lines) });
@@ -81,6 +80,26 @@ describe('when the server does not give offers', () => {
     expect(screen.getByText("You're offline")).toBeTruthy();
     act(() => standIn.setOffline(false));
     await waitFor(() => expect(stores()).toHaveLength(3));
+  });
+
+  it('tries again for a while when the connection returns before it works', async () => {
+    standIn.setOffline(true);
+    await openProduct();
+    const [report] = addNetworkStateListener.mock.lastCall;
+    await act(async () => report({ isConnected: true }));
+    expect(screen.getByText("Couldn't get prices")).toBeTruthy();
+
+    standIn.setUnreachable(false);
+    await pass(2000);
+    expect(stores()).toHaveLength(3);
+  });
+
+  it('notices a connection that returned while the app was away', async () => {
+    standIn.setOffline(true);
+    await openProduct();
+    getNetworkStateAsync.mockResolvedValueOnce({ isConnected: true });
+    await returnToForeground();
+    expect(screen.queryByText("You're offline")).toBeNull();
   });
 
   it("does not take a Wi-Fi portal's page for an answer", async () => {

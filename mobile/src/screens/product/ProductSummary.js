@@ -52,8 +52,8 @@ const ProductSummary = ({ product }) => {
 };
 
 const styles = StyleSheet.create({
-  product: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  grow: { flex: 1 },
+  product: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  grow: { flex: 1, alignSelf: 'center' },
   shrink: { flexShrink: 1 },
   notes: {
     flexDirection: 'row',

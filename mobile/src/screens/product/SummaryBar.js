@@ -5,7 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Touchable from '../../components/Touchable';
 import { colors, radius, shadows, space } from '../../styles';
-import { etaText, feeText } from '../../utils/offerText';
+import { etaText, feeText, hasFee } from '../../utils/offerText';
 import { joinFacts } from '../../utils/text';
 
 // The bar covers the list, so its text grows less than the rest; the row holds the same facts.
@@ -16,7 +16,7 @@ const SummaryBar = ({ offer, title, onGo, onInspect }) => {
   const price = formatRupees(offer.price);
   const heading = joinFacts(title, store);
   // A known fee changes what the shopper pays, so it comes before the delivery time.
-  const note = offer.fees?.delivery > 0 ? feeText(offer) : etaText(offer);
+  const note = hasFee(offer) ? feeText(offer) : etaText(offer);
 
   return (
     <View testID="summary-bar" style={styles.bar}>
@@ -32,12 +32,14 @@ const SummaryBar = ({ offer, title, onGo, onInspect }) => {
         >
           {heading}
         </AppText>
-        <AppText variant="price" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-          {price}
-          <AppText variant="caption" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-            {`  ${note}`}
+        <View style={styles.figures}>
+          <AppText variant="price" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {price}
           </AppText>
-        </AppText>
+          <AppText variant="small" color={colors.onDark} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {note}
+          </AppText>
+        </View>
       </Touchable>
       <Button
         title="Go to store"
@@ -56,13 +58,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    padding: space.md,
+    paddingVertical: space.sm,
+    paddingRight: space.sm,
     paddingLeft: space.lg,
     borderRadius: radius.bar,
     backgroundColor: colors.bar,
     ...shadows.floating,
   },
   words: { flex: 1, justifyContent: 'center' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   button: { maxWidth: '42%' },
 });
 

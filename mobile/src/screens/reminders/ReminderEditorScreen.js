@@ -57,7 +57,7 @@ const ReminderEditorScreen = ({ navigation, route }) => {
       />
       <TextField
         label="Dose note (optional)"
-        placeholder="As on the label, or from your doctor"
+        placeholder="As on the label"
         maxLength={DOSE_MAX_LENGTH}
         value={values.dose ?? ''}
         onChangeText={(dose) => change({ dose })}

@@ -1,12 +1,11 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { saveReminder } from '../../services/reminders';
 import { notificationSystem as system } from '../../testing/notificationSystem';
 import { busyFields, reminderFields, savedReminders } from '../../testing/reminderData';
-import { pressAndSettle as press } from '../../testing/pressAndSettle';
-import { freshInstall, renderApp } from '../../testing/renderApp';
+import { freshInstall, press, renderApp, returnToForeground } from '../../testing/renderApp';
 import MomentPicker from './MomentPicker';
 
 const typeName = async (name) =>
@@ -22,13 +21,6 @@ async function addVitaminD() {
   await typeName('Vitamin D');
   await press('Save');
 }
-
-const returnToForeground = () =>
-  act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') listener('active');
-    }
-  });
 
 beforeEach(async () => {
   system.reset();
@@ -136,4 +128,18 @@ test('a screen reader can delete without swiping', async () => {
   await press('Delete');
   await screen.findByText('No reminders yet');
   await waitFor(() => expect(system.requests()).toEqual([]));
+});
+
+test('Android sets its alarms afresh at a start, since a force stop drops them unseen', async () => {
+  await saveReminder(reminderFields());
+  const [before] = system.requests();
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await renderApp();
+  platform.restore();
+  await waitFor(() => expect(system.pending.has(before.identifier)).toBe(false));
+  const renewed = system.requests();
+  expect(renewed).toMatchObject([{ trigger: before.trigger, content: before.content }]);
+
+  await returnToForeground();
+  expect(system.requests()).toEqual(renewed);
 });

@@ -6,6 +6,7 @@ import Unreachable from '../../components/Unreachable';
 import { useBarcodeLookUp } from '../../hooks/useBarcodeLookUp';
 import { useCamera } from '../../hooks/useCamera';
 import { useOpenProduct } from '../../hooks/useOpenProduct';
+import { searchByName } from '../../navigation/searchByName';
 import { openSystemSettings } from '../../services/links';
 import { showError } from '../../services/toast';
 import Viewfinder from './Viewfinder';
@@ -20,10 +21,7 @@ const ScannerScreen = ({ navigation }) => {
   const camera = useCamera();
   const scan = useBarcodeLookUp(useOpenProduct({ replace: true }));
 
-  const searchByName = {
-    title: 'Search by name',
-    onPress: () => navigation.popTo('Tabs', { screen: 'Search', params: { q: scan.name ?? '' } }),
-  };
+  const search = searchByName(navigation, scan.name ?? '');
 
   const cameraProblems = {
     denied: {
@@ -43,7 +41,7 @@ const ScannerScreen = ({ navigation }) => {
     if (camera.status !== 'ready') {
       return (
         <EmptyState icon="camera-outline" {...cameraProblems[camera.status]}>
-          <Button variant="plain" {...searchByName} />
+          <Button variant="plain" {...search} />
         </EmptyState>
       );
     }
@@ -58,7 +56,7 @@ const ScannerScreen = ({ navigation }) => {
             ? `This barcode is for ${scan.name}. Its name may find it.`
             : "We don't know this barcode yet. The product's name may find it."
         }
-        action={searchByName}
+        action={search}
       >
         <Button title="Scan again" variant="plain" onPress={scan.scanAgain} />
       </EmptyState>

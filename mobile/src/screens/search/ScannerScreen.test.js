@@ -1,9 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Camera } from 'expo-camera';
 import * as Linking from 'expo-linking';
-import { AppState } from 'react-native';
 import { VITAMIN_C } from '../../testing/fixedData';
-import { freshInstall, press, renderApp } from '../../testing/renderApp';
+import { freshInstall, press, renderApp, returnToForeground } from '../../testing/renderApp';
 
 jest.mock('expo-camera', () => {
   const { View } = require('react-native');
@@ -67,7 +66,7 @@ it('does not call a product unknown just because the phone is offline', async ()
   await read('884912129741');
   await screen.findByText("You're offline");
   act(() => standIn.setOffline(false));
-  await act(async () => fireEvent.press(screen.getByLabelText('Try again')));
+  await press('Try again');
   expect(await screen.findByRole('heading', { name: VITAMIN_C.name })).toBeTruthy();
 });
 
@@ -78,11 +77,7 @@ it('opens the system settings when the camera is denied, and scans on return', a
   expect(Linking.openSettings).toHaveBeenCalled();
 
   Camera.getCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  await act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') listener('active');
-    }
-  });
+  await returnToForeground();
   expect(await screen.findByTestId('camera')).toBeTruthy();
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });

@@ -7,11 +7,9 @@ import { freshInstall, press, renderApp } from '../../testing/renderApp';
 
 let standIn;
 beforeEach(async () => {
-  jest.useFakeTimers();
   standIn = await freshInstall();
   await renderApp();
 });
-afterEach(() => jest.useRealTimers());
 
 /** In steps, so that what one timer draws can set the next. */
 async function pass(ms) {

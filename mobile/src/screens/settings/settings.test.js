@@ -14,8 +14,7 @@ import { VITAMIN_C } from '../../testing/fixedData';
 import { holdAnswer } from '../../testing/guideData';
 import { notificationSystem as system } from '../../testing/notificationSystem';
 import { busyFields, reminderFields, savedReminders } from '../../testing/reminderData';
-import { pressAndSettle as press } from '../../testing/pressAndSettle';
-import { freshInstall, renderApp } from '../../testing/renderApp';
+import { freshInstall, press, renderApp } from '../../testing/renderApp';
 
 const mockFiles = new Map();
 

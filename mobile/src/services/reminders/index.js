@@ -1,4 +1,6 @@
 import uuid from 'react-native-uuid';
+import { NOT_SAVED } from '../../config/wording';
+import { wasRead } from '../../state/persistedStore';
 import { useNotificationPermission, useReminderStore } from '../../state/reminderStore';
 import { NOTIFICATION_CAP, slotsNeeded } from '../../utils/reminders/triggers';
 import { cancelAllExcept, reschedule } from './reschedule';
@@ -30,10 +32,12 @@ async function isPermitted(options) {
 }
 
 /** Makes these the records, and the system's notifications theirs, whatever it held before. */
-async function settleOn(reminders) {
+async function settleOn(reminders, { renew } = {}) {
+  // The records on the device are unknown, so their notifications must be left alone.
+  if (!wasRead(useReminderStore)) return;
   await store(reminders);
   await cancelAllExcept(reminders);
-  await store(await reschedule(reminders, { permitted: await isPermitted() }));
+  await store(await reschedule(reminders, { permitted: await isPermitted(), renew }));
   await cancelAllExcept(stored());
 }
 
@@ -49,14 +53,13 @@ function checkCap(before, after) {
 /** Applies `edit(reminders)` to records and notifications alike, or to neither. */
 const change = (edit, { ask = false } = {}) =>
   inTurn(async () => {
+    if (!wasRead(useReminderStore)) throw new ReminderError(NOT_SAVED);
     const before = stored();
     const after = edit(before);
     checkCap(before, after);
     try {
       const scheduled = await reschedule(after, { permitted: await isPermitted({ ask }) });
-      if (!(await store(scheduled))) {
-        throw new ReminderError("Couldn't save on this device. Free some space and try again.");
-      }
+      if (!(await store(scheduled))) throw new ReminderError(NOT_SAVED);
       await cancelAllExcept(scheduled);
     } catch (error) {
       // If this fails too, the next `reconcileReminders` finishes it.
@@ -91,8 +94,11 @@ export const toggleReminder = (id) =>
 export const deleteReminder = (id) =>
   change((reminders) => reminders.filter((reminder) => reminder.id !== id));
 
-/** Catches up with time and with the system: start dates, lost notifications, a new permission. */
-export const reconcileReminders = () => inTurn(() => settleOn(stored()));
+/**
+ * Catches up with time and with the system: start dates, lost notifications, a new permission.
+ * `{ renew: true }` also replaces the notifications that seem to be in order.
+ */
+export const reconcileReminders = (options) => inTurn(() => settleOn(stored(), options));
 
 /** Cancels every notification, then runs `erase` before any other task can schedule again. */
 export const cancelAllThen = (erase) => inTurn(() => cancelAllExcept([]).finally(erase));

@@ -24,13 +24,12 @@ async function openTheApp() {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers({ now: january(6, 12) });
+  jest.setSystemTime(january(6, 12));
   system.reset();
   await resetAllStores();
 });
 
 afterEach(() => {
-  jest.useRealTimers();
   expect(system.mostPending).toBeLessThanOrEqual(60);
   expect(storedIds()).toEqual(pendingIds());
 });
@@ -197,6 +196,20 @@ describe('opening the app', () => {
     system.pending.set('stray', { identifier: 'stray' });
     await openTheApp();
     expect(system.triggers()).toEqual([DAILY_AT_EIGHT]);
+  });
+
+  test('with unreadable storage, leaves records and notifications for the next start', async () => {
+    await add(reminderFields());
+    const requests = system.requests();
+    const getItem = AsyncStorage.getItem.getMockImplementation();
+    AsyncStorage.getItem.mockRejectedValue(new Error('I/O'));
+    await openTheApp();
+    AsyncStorage.getItem.mockImplementation(getItem);
+    await expect(add(reminderFields({ name: 'Zinc' }))).rejects.toThrow('reopen the app');
+    expect(system.requests()).toEqual(requests);
+
+    await openTheApp();
+    expect(savedReminders()).toMatchObject([{ name: 'Vitamin D' }]);
   });
 
   test('picks up a permission granted since, and never prompts', async () => {

@@ -22,12 +22,12 @@ async function scheduleEveryTime(reminder, options) {
 
 /**
  * Gives each reminder the notifications that it should have now, and resolves to the records with
- * their ids. A reminder that is already right is returned as it is.
+ * their ids. A reminder that is already right is returned as it is, unless `renew` is set.
  *
  * Replaced notifications are left for `cancelAllExcept`, so that a failure before then costs
  * nothing. Only when old and new together would pass the cap do the old ones go first.
  */
-export async function reschedule(reminders, { permitted }) {
+export async function reschedule(reminders, { permitted, renew = false }) {
   const now = new Date();
   const { spareSlots, triggers } = planReminders(reminders, now);
   const scheduled = await scheduler.scheduledIds();
@@ -35,7 +35,7 @@ export async function reschedule(reminders, { permitted }) {
   const plans = reminders.map((reminder, index) => {
     const wanted = JSON.stringify([notificationText(reminder), triggers[index]]);
     const isIntact = without(reminder.notificationIds, scheduled).length === 0;
-    const isRight = reminder.scheduledAs === wanted && isIntact;
+    const isRight = !renew && reminder.scheduledAs === wanted && isIntact;
     return {
       reminder,
       wanted,
