@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { assertAccessible } from './support/accessibility.js';
 import { SMALL_PHONE, describeApp, enterPin, eventually, see } from './support/app.js';
-import { DOLO, button, changePin, comparisonDone, goOffline, leaveBy } from './support/shopper.js';
+import {
+  DOLO,
+  button,
+  changePin,
+  comparisonDone,
+  goOffline,
+  iconsLoaded,
+  leaveBy,
+} from './support/shopper.js';
 
 describeApp('PIN entry and addresses', {}, (app) => {
   it('check 1: takes only a valid PIN with the disclaimer ticked, then opens Home', async (t) => {
@@ -74,7 +82,7 @@ describeApp('PIN entry and addresses', {}, (app) => {
     const before = await title.boundingBox();
 
     release();
-    await see(page, /[\ue000-\uf8ff]/);
+    await iconsLoaded(page);
     assert.deepEqual(await title.boundingBox(), before);
   });
 

@@ -23,9 +23,12 @@ export async function leaveBy(page, name) {
   await page.waitForFunction((address) => location.href !== address, from);
 }
 
+export const iconsLoaded = (page) =>
+  page.waitForFunction(() => [...document.fonts].some((font) => font.status === 'loaded'));
+
 /** Cuts the connection once the icon font is in, since its library throws if it cannot load. */
 export async function goOffline(page) {
-  await page.waitForFunction(() => [...document.fonts].some((font) => font.status === 'loaded'));
+  await iconsLoaded(page);
   await page.context().setOffline(true);
 }
 

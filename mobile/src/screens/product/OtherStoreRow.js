@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: colors.hairline,
   },
-  words: { flex: 1, minWidth: 110 },
+  words: { flex: 1, minWidth: 96 },
   buttons: { flexDirection: 'row', marginLeft: 'auto' },
 });
 
