@@ -44,7 +44,7 @@ export function createBrowse(parts) {
       (page > 1 && snapshots.find(list, snapshot)) || snapshots.take(list, await sorted());
 
     const end = page * PAGE_SIZE;
-    const products = rows.slice(end - PAGE_SIZE, end).map((row) => row.product ?? row);
+    const products = rows.slice(end - PAGE_SIZE, end);
     return { items: await itemsOf(products, view), page, hasMore: rows.length > end, snapshot: id };
   }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { MINUTE_MS } from '../../rules/time.js';
 
-const KEPT_ROWS = 2_000_000;
+const KEPT_ROWS = 1_000_000;
 const KEPT = { max: 5000, ttl: 30 * MINUTE_MS, updateAgeOnGet: true };
 
 /**

@@ -35,7 +35,7 @@ export function createShelf({ firstRank = 0, partsKept = 5000 } = {}) {
   function listBarcode(code, owner, listed) {
     for (let entry = owner; entry; entry = mergedInto.get(entry)) {
       const others = entry.product.barcodes.filter((other) => other !== code);
-      entry.product.barcodes = listed ? [...others, code] : others;
+      entry.product.barcodes = listed ? others.concat(code) : others;
     }
   }
 
@@ -60,8 +60,9 @@ export function createShelf({ firstRank = 0, partsKept = 5000 } = {}) {
       byId.set(entry.product.id, entry);
       for (const key of keys) {
         const found = byKey.get(key);
-        if (Array.isArray(found)) found.push(entry);
-        else byKey.set(key, found ? [found, entry] : entry);
+        // Most buckets stay small, and `push` would give each room for sixteen more.
+        if (found?.length > MAX_CANDIDATES_A_KEY) found.push(entry);
+        else byKey.set(key, found ? bucket(key).concat(entry) : entry);
       }
       return true;
     },
