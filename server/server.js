@@ -72,6 +72,7 @@ export async function startServer(context) {
     async close() {
       browse.close();
       await closeListeners();
+      offers.close();
       await Promise.all(upkeep.map((stop) => stop()));
     },
   };

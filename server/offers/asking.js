@@ -17,6 +17,7 @@ function toAnswer(store, product, area, { status, listing }) {
 /** Puts questions to connected stores and files their answers. */
 export function createAsking({ catalogue, memory, metrics, logger }) {
   const inFlight = new Map();
+  let closed = false;
 
   /** Identical questions share one call, but a shopper never waits on a background one. */
   function shared({ priority }, keyParts, work) {
@@ -29,6 +30,8 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
   }
 
   function noteFailure(store, error) {
+    // Stopping cuts off the calls that no shopper waits for, which is no fault.
+    if (closed) return;
     metrics.storeFailure(store.id, error.kind ?? 'internal');
     if (!error.kind) return logger.error({ store: store.id, err: error }, 'store question failed');
     const routine = error.kind === 'busy' || error.kind === 'paused';
@@ -101,5 +104,5 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
     return findingOf(store, local);
   }
 
-  return { ask, locate, file, noteFailure };
+  return { ask, locate, file, noteFailure, close: () => (closed = true) };
 }

@@ -141,5 +141,6 @@ export async function createOffers({ deadlineMs = DEADLINE_MS, ...given }) {
     productsAnsweredSince: memory.productsAnsweredSince,
     sync: stored.sync,
     sweep: memory.sweep,
+    close: asking.close,
   };
 }
