@@ -1,23 +1,15 @@
+import { amountOf } from './amountOf.js';
+import { readDescriptive, readLabelled } from './otherNumbers.js';
 import { isBreak, isEdge, isNumber } from './tokens.js';
 import * as units from './vocabulary/units.js';
 
 const BEFORE_A_BOAST = new Set(['to', 'up-to', 'standardized', 'removes', 'kills']);
 const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure', 'organic']);
 
-// A run of this many digits is a barcode or a stock number.
-const SHORTEST_CODE = 8;
+const MOST_CONTAINERS = 24;
 const DESCRIBING = new Set(['ingredient', 'claim', 'filler']);
 
 const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
-
-/**
- * What a number means. `from` and `to` are the tokens that spell it. Types: `measure` (weight or
- * volume), `count`, `times` (a multipack), `strength`, `per` (the 5 ml of "250 mg/5 ml"), `spf`,
- * `servings`, `protein` (grams a serving), `age`, `bare` (part of the name) and `noise`.
- */
-function amountOf(type, value, unit, from, to) {
-  return { type, value, unit, from, to, firm: false };
-}
 
 /** In "Oflox 200 OZ Tablet" and "Telma 40 CT Tablet" the letters are a suffix, not a unit. */
 function hasSuffix(tokens, at) {
@@ -92,6 +84,7 @@ function readCount(tokens, at) {
     (next.text === 's' && next.glued) ||
     (/^(n|each|veg)$/.test(next.text) && isEdge(tokens[at + 2])) ||
     units.PIECES.has(next.text) ||
+    (next.text === 'strips' && value > MOST_CONTAINERS) ||
     (units.PUFFS.has(next.text) && tokens.some(({ term }) => term.word === 'inhaler'));
   if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
   let to = at + 1;
@@ -107,59 +100,23 @@ function isCountAdjective(token, opensClause) {
   return units.COUNT_ADJECTIVES.has(token.text) || units.COUNT_ADJECTIVES.has(token.term.word);
 }
 
-function readOther(tokens, at) {
-  const { value } = tokens[at];
+/** The "2 x" of "2 x 100 ml". */
+function readMultiplier(tokens, at) {
   const { text } = tokens[at + 1];
-  const then = tokens[at + 2];
-  if ((text === 'x' || text === '*') && isNumber(then)) {
-    return amountOf('times', value, '', at, at + 1);
-  }
-  if (
-    text === 'x' &&
-    (then?.term.kind === 'claim' || then?.term.kind === 'ingredient' || then?.text === '/')
-  ) {
-    return amountOf('noise', value, '', at, at + 1);
-  }
-  if (text === 'in' && (isNumber(then) || then?.text === 'one')) {
-    return amountOf('noise', value, '', at, at + 2);
-  }
-  if (text === 'sprays' || (tokens[at + 1].glued && units.ORDINALS.has(text) && value < 10)) {
-    return amountOf('noise', value, '', at, at + 1);
-  }
-  if (text === '/' && units.ORDINALS.has(tokens[at + 3]?.text) && value === 1) {
-    return amountOf('noise', value, '', at, at + 3);
-  }
-  if (units.PERIODS.has(text) && units.COURSES.has(then?.text)) {
-    return amountOf('noise', value, '', at, at + 2);
-  }
-  const upper = text === 'to' ? at + 2 : at + 1;
-  if (
-    isNumber(tokens[upper]) &&
-    tokens[upper].value > value &&
-    units.AGES.has(tokens[upper + 1]?.text)
-  ) {
-    return amountOf('age', value, '', at, upper + 1);
-  }
-  if (units.SERVINGS.has(text)) return amountOf('servings', value, '', at, at + 1);
-  if (units.AGES.has(text)) return amountOf('age', value, '', at, at + 1);
-  if (units.BOASTS.has(text) && isBoast(tokens, at)) return amountOf('noise', value, '', at, at);
-  return null;
-}
-
-/** "Calpol 100 Drops" and "Telma 40 H" have a strength; "with 12 herbs" and ", 48 h" do not. */
-function isBoast(tokens, at) {
-  const before = tokens[at - 1];
-  if (isBreak(before) || before?.amount || before?.term.kind === 'connector') return true;
-  const { text, term } = tokens[at + 1];
-  const couldBeSuffix = term.kind === 'variant' || term.kind === 'form' || text.length <= 3;
-  return !couldBeSuffix && /filler|claim|form|sign/.test(before?.term.kind);
+  const isTimes = (text === 'x' || text === '*') && isNumber(tokens[at + 2]);
+  return isTimes ? amountOf('times', tokens[at].value, '', at, at + 1) : null;
 }
 
 function readContainers(tokens, at, isPackField) {
   const [before, { value }, { text }, then] = [-1, 0, 1, 2].map((step) => tokens[at + step]);
   const isCounted =
     isEdge(then) || isNumber(then) || ['of', 'x', 'pack', 'each'].includes(then.text);
-  if (!isCounted || value > 24 || !Number.isInteger(value) || !units.CONTAINERS.has(text))
+  if (
+    !isCounted ||
+    value > MOST_CONTAINERS ||
+    !Number.isInteger(value) ||
+    !units.CONTAINERS.has(text)
+  )
     return null;
   // "Rozavel 10 Strip Of 15 Tablets" is one strip of a strength.
   const isSetOff = isPackField || isBreak(before) || (value === 1 && before?.term.kind === 'form');
@@ -170,13 +127,8 @@ function readContainers(tokens, at, isPackField) {
 function readNumber(tokens, at, earlier, isPackField) {
   const { value } = tokens[at];
   const before = tokens[at - 1]?.text;
-  if (before === 'spf') return amountOf('spf', value, '', at - 1, at);
-  const spf = tokens[at + 1]?.text === '+' ? at + 2 : at + 1;
-  if (tokens[spf]?.text === 'spf' && !isNumber(tokens[spf + 1]))
-    return amountOf('spf', value, '', at, spf);
-  if (tokens[at].text.length >= SHORTEST_CODE && !tokens[at].text.includes(','))
-    return amountOf('noise', value, '', at, at);
-  if (before === 'ph') return amountOf('noise', value, '', at - 1, at);
+  const labelled = readLabelled(tokens, at);
+  if (labelled) return labelled;
   const amount =
     at + 1 < tokens.length &&
     !hasSuffix(tokens, at) &&
@@ -184,7 +136,8 @@ function readNumber(tokens, at, earlier, isPackField) {
       readStrength(tokens, at) ||
       readMeasure(tokens, at, earlier) ||
       readCount(tokens, at) ||
-      readOther(tokens, at) ||
+      readMultiplier(tokens, at) ||
+      readDescriptive(tokens, at) ||
       readContainers(tokens, at, isPackField));
   if (amount) return amount;
   if ((before === 'x' || before === '*') && earlier?.to === at - 2) {

@@ -2,7 +2,7 @@ import { BRAND_TREE, longestPhrase } from './lexicon.js';
 import { remember } from './remember.js';
 import { cleanText, isBreak, isNumber, isWord, split } from './tokens.js';
 import * as brands from './vocabulary/brands.js';
-import { setOf } from './vocabulary/list.js';
+import { entriesOf, setOf } from './vocabulary/list.js';
 import { BRAND_SUFFIXES } from './vocabulary/wording.js';
 
 const MAKERS = setOf(brands.MAKERS);
@@ -12,6 +12,11 @@ const HONORIFICS = setOf(brands.HONORIFICS);
 const SUFFIXES = setOf(BRAND_SUFFIXES);
 const OPENERS = setOf('the new buy');
 const INITIALS = new Map(Object.entries(brands.BRAND_INITIALS));
+
+/** Each trade name's ingredients. */
+export const FORMULAS = new Map(
+  entriesOf(brands.TRADE_NAMES).map(([brand, ...formula]) => [brand, formula]),
+);
 
 function listedAt(tokens, at) {
   const phrase = longestPhrase(BRAND_TREE.get(tokens[at]?.text), tokens, at);

@@ -3,9 +3,13 @@ import { isBreak, isWord } from './tokens.js';
 import { setOf } from './vocabulary/list.js';
 
 const BUNDLE_WORDS = setOf('combo hamper');
+const GIFTS = setOf('shaker sipper loofah');
 const JOINERS = setOf('+ and with free');
 
 const isSize = (amount) => amount?.type === 'measure' || amount?.type === 'count';
+
+/** The token before a joiner, past any comma or bracket. */
+const lastBefore = (tokens, at) => tokens[isBreak(tokens[at - 1]) ? at - 2 : at - 1];
 
 /** "Day Cream & Night Cream", but not "Face Pack & Mask" or "Oil & Honey Lotion". */
 function joinsForms(tokens, at) {
@@ -27,21 +31,17 @@ function joinsForms(tokens, at) {
 
 /** "1 kg with Free Shaker". */
 const addsGift = (tokens, at) =>
-  tokens[at].text !== 'free' &&
-  tokens[at + 1]?.text === 'free' &&
-  /coined|form/.test(tokens[at + 2]?.term.kind);
+  GIFTS.has(tokens[at + 1]?.text) ||
+  (tokens[at].text !== 'free' &&
+    tokens[at + 1]?.text === 'free' &&
+    /coined|form/.test(tokens[at + 2]?.term.kind));
 
-/** "100 ml + Apricot Scrub": whatever is named after a size and a plus, though the title be cut off. */
+/** "100 ml + Apricot Sp" and "Face Wash + Aloe Mois": a second product, though it is cut off. */
 function addsProduct(tokens, at) {
-  const [before, { text }, next] = [tokens[at - 1], tokens[at], tokens[at + 1]];
-  if (text !== '+' || next?.amount) return false;
-  const last = isBreak(before) ? tokens[at - 2] : before;
-  if (!next) return isSize(last?.amount);
-  return (
-    isWord(next) &&
-    (isSize(last?.amount) ||
-      (last?.term.group === 'use' && !tokens[at].glued && next.term.kind !== 'form'))
-  );
+  const [last, sign, next] = [lastBefore(tokens, at), tokens[at], tokens[at + 1]];
+  if (sign.text !== '+' || !next || !isWord(next) || next.amount) return false;
+  const isAfterUse = last?.term.group === 'use' && !sign.glued && next.term.kind !== 'form';
+  return isAfterUse || isSize(last?.amount);
 }
 
 /** "… & Acme Gainer": the brand comes again, so another of its products follows. */
@@ -58,8 +58,7 @@ function repeatsBrand(tokens, at, brandWords) {
 
 /** "100 ml and Honey Gel": a size ends one product, and another form comes before the next pause. */
 function continuesAfterSize(tokens, at) {
-  const before = isBreak(tokens[at - 1]) ? tokens[at - 2] : tokens[at - 1];
-  if (tokens[at].text !== 'and' || !isSize(before?.amount)) return false;
+  if (tokens[at].text !== 'and' || !isSize(lastBefore(tokens, at)?.amount)) return false;
   const end = tokens.findIndex((token, index) => index > at && isBreak(token));
   return end < 0 || tokens.slice(at + 1, end).some(({ term }) => term.kind === 'form');
 }

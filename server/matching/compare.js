@@ -73,7 +73,12 @@ function findings(a, b) {
 }
 
 function packsOf(a, b) {
-  if (!a.bundle) return comparePacks(a.pack, b.pack);
+  if (!a.bundle) {
+    const packs = comparePacks(a.pack, b.pack);
+    // A tub may be sold by its servings alone.
+    const isServedAlike = a.servings && a.servings === b.servings && a.pack.times === b.pack.times;
+    return packs === 'unknown' && isServedAlike ? 'same' : packs;
+  }
   if (a.bundle.length === 0 || b.bundle.length === 0) return 'unknown';
   return a.bundle.join() === b.bundle.join() ? 'same' : 'unknown';
 }

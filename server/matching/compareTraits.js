@@ -1,4 +1,5 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
+import { shareStrength } from './strength.js';
 import { setOf } from './vocabulary/list.js';
 
 const TRAIT_GROUPS = ['time', 'site', 'intake', 'grind', 'injector', 'skin', 'container'];
@@ -60,6 +61,10 @@ export function compareTraits(a, b) {
 export const audiencesOf = ({ name, labels, told }) =>
   inGroup([...name, ...labels, ...told], 'audience');
 
+/** Drops of one strength are for infants whether or not the title says so. */
+const areOneDrops = (a, b) =>
+  shareStrength(a, b) && [a, b].every(({ form }) => form.textures.includes('drops'));
+
 export function compareAudiences(a, b) {
   const [ours, theirs] = [audiencesOf(a), audiencesOf(b)];
   if (ours.length > 0 && theirs.length > 0) {
@@ -71,6 +76,7 @@ export function compareAudiences(a, b) {
   const stated = [...ours, ...theirs];
   if (new Set(stated.map(({ word }) => word)).size !== 1) return null;
   const says = (kinds) => [...a.words, ...b.words].some((word) => kinds.has(word));
+  if (isYoung(stated[0]) && areOneDrops(a, b)) return null;
   const matters = isYoung(stated[0])
     ? !says(FAMILY_DRINKS) || Boolean(a.form.dose || b.form.dose)
     : says(SOLD_BY_AUDIENCE);

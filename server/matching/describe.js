@@ -110,7 +110,8 @@ function brandOf({ text, words, brand, brandField, isPrefixed }) {
 /** A new product's fields. Its name is the tidiest that still reads as the listing's product. */
 export function describeListing(listing) {
   const reading = analyse(listing);
-  const { parts, servings } = reading;
+  const { parts } = reading;
+  const { servings } = parts;
   const brand = tidyCase(brandOf(reading));
   const packSize = describePack(parts);
   const isKnown = parts.bundle ? parts.bundle.length > 0 : Boolean(packSize);

@@ -6,6 +6,7 @@ import {
   ALSO_CALLED,
   FILLINGS,
   IMPLIED_FORMS,
+  INSULIN_PENS,
   LOOSE_TEXTURES,
   ORAL_USES,
   SKIN_TEXTURES,
@@ -55,9 +56,12 @@ function wordsIn(terms, group) {
 
 /** `{ dose, uses, textures }`. The name's forms come first, then the pack field's, then the tail's. */
 export function readForm(tokens, packTerms, isCounted) {
-  // Past the name, the oil of "with Jojoba Oil" is an ingredient.
+  // Past the name or its form, the oil of "with Jojoba Oil" is an ingredient.
+  const first = tokens.findIndex(({ term }) => isForm(term));
   const isAddedOil = ({ term, place }, at) =>
-    term.word === 'oil' && place !== 'head' && /ingredient|coined/.test(tokens[at - 1]?.term.kind);
+    term.word === 'oil' &&
+    (place !== 'head' || at > first) &&
+    /ingredient|coined/.test(tokens[at - 1]?.term.kind);
   const forms = tokens.filter((token, at) => isForm(token.term) && !isAddedOil(token, at));
   const named = forms.filter((token) => token.place === 'head').map((token) => token.term);
   const packed = packTerms.filter(isForm);
@@ -90,7 +94,9 @@ const lacking = (words, other) => words.filter((word) => !says(other, word));
 
 function compareMissing(stated, silent) {
   const forms = formsOf(stated);
-  const isInjected = silent.traits.some(({ word }) => word === 'pen' || word === 'cartridge');
+  const isInjected =
+    silent.traits.some(({ word }) => word === 'pen' || word === 'cartridge') ||
+    silent.spelt.some((word) => INSULIN_PENS.has(word));
   if (stated.form.dose === 'injection' && isInjected) return 'agree';
   if (stated.form.dose && silent.form.portion) return 'conflict';
   if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
@@ -137,7 +143,8 @@ export function compareForms(a, b) {
     const other = a.form.dose ? b : a;
     const isFilling =
       other.pack.size?.counted && !other.form.portion && FILLINGS.has(other.form.textures[0]);
-    return a.form.dose === b.form.dose || isFilling ? 'agree' : 'conflict';
+    const isSoap = [a.form.dose, b.form.dose].includes('bar') && other.form.uses.includes('soap');
+    return a.form.dose === b.form.dose || isFilling || isSoap ? 'agree' : 'conflict';
   }
   const [onlyOurs, onlyTheirs] = [lacking(a.form.uses, b), lacking(b.form.uses, a)];
   const bothUsed = a.form.uses.length > 0 && b.form.uses.length > 0;

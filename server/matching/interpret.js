@@ -1,18 +1,12 @@
 import { termOf } from './lexicon.js';
+import { SENSES } from './senses.js';
 import { isEdge, isNumber, isWord } from './tokens.js';
+import { PURPOSES } from './vocabulary/claims.js';
 import { setOf } from './vocabulary/list.js';
 import { INTENSIFIERS } from './vocabulary/variants.js';
-import {
-  ENGLISH_ENDING,
-  LINKS,
-  NEVER_SUFFIXES,
-  PURPOSES,
-  RANGE_WORDS,
-} from './vocabulary/wording.js';
+import { ENGLISH_ENDING, LINKS, NEVER_SUFFIXES, RANGE_WORDS } from './vocabulary/wording.js';
 
 const PLUS = termOf('plus', 'variant', 'line');
-const MASK = termOf('mask', 'form', 'use');
-const MINERAL = termOf('mineral', 'variant', 'line');
 const BAR = termOf('', 'break');
 const VITAMINS = new Map(
   [...'acdek'].map((letter) => [letter, termOf(`vitamin-${letter}`, 'ingredient', 'vitamins')]),
@@ -48,11 +42,6 @@ function isSuffix(before, token, after) {
   return /coined|variant/.test(before.term.kind);
 }
 
-/** "Neem Pack, 50 g". */
-const isFacePack = (before, after) =>
-  /ayurveda|skincare/.test(before.term.group) &&
-  (isEdge(after) || after.amount?.type === 'measure');
-
 /** The E of "Vitamin C & E". */
 const isListedVitamin = (tokens, at) =>
   VITAMINS.has(tokens[at].text) &&
@@ -63,46 +52,43 @@ const isListedVitamin = (tokens, at) =>
 const intensifiesClaim = ({ term }, next) =>
   INTENSIFIERS.has(term.word) && next?.term.kind === 'claim' && !PURPOSES.has(next.term.word);
 
-/** "Salon Series" names a shelf of products, which stores mention or not. */
-const namesRange = (token, next) => token.term.kind === 'coined' && RANGE_WORDS.has(next?.text);
-
-/** A brand's mineral sunscreen is sold beside its ordinary one. */
-const isMineralFilter = ({ text }, next) =>
-  text === 'mineral-based' || (text === 'mineral' && next?.term.kind === 'form');
+/** The term that a token's neighbours show it to have, or a falsy value if it keeps its own. */
+function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
+  const token = tokens[at];
+  const before = at > 0 ? tokens[at - 1] : undefined;
+  const after = tokens.at(at + 1);
+  const { text, term } = token;
+  if (text === '+') return isPlus(before, token, after) && PLUS;
+  if (!isWord(token)) return null;
+  if (before?.text === 'non') return termOf(`non-${term.word}`, 'claim');
+  const sense =
+    !token.amount && SENSES.get(term.word)?.({ token, before, after, tokens, isForSkin });
+  if (sense) return sense;
+  if (term.kind === 'filler' || term.kind === 'connector') {
+    const isRating = text === 'pa' && (hasSpf || after?.text === '+');
+    return !isRating && isSuffix(before, token, after) && termOf(text, 'variant', 'line');
+  }
+  if (term.kind === 'coined') {
+    const isEnglish = text.length > 6 && ENGLISH_ENDING.test(text);
+    // "Salon Series" names a shelf of products, which stores mention or not.
+    return (isEnglish || RANGE_WORDS.has(after?.text)) && termOf(term.word, 'claim');
+  }
+  if (term.kind !== 'variant') return null;
+  if (isForSkin && before && intensifiesClaim(token, after)) return termOf(term.word, 'claim');
+  if (text === 'i' && usesBars) return BAR;
+  if (text === 'x' && before?.amount && after?.amount?.type === 'times') return BAR;
+  return isListedVitamin(tokens, at) && VITAMINS.get(text);
+}
 
 /** Gives signs and small words the meaning that their neighbours show. */
 export function interpret(tokens, isForSkin) {
-  // Sellers type a capital I where a store forbids the bar.
-  const usesBars = tokens.filter((token) => token.text === 'i' && !token.amount).length > 1;
-  const hasSpf = tokens.some((token) => token.text === 'spf');
+  const context = {
+    isForSkin,
+    // Sellers type a capital I where a store forbids the bar.
+    usesBars: tokens.filter((token) => token.text === 'i' && !token.amount).length > 1,
+    hasSpf: tokens.some((token) => token.text === 'spf'),
+  };
   tokens.forEach((token, at) => {
-    const { text, term } = token;
-    if (tokens[at - 1]?.text === 'non' && isWord(token)) {
-      token.term = termOf(`non-${term.word}`, 'claim');
-    } else if (hasSpf && isMineralFilter(token, tokens[at + 1])) {
-      token.term = MINERAL;
-    } else if (text === 'x' && tokens[at - 1]?.amount && tokens[at + 1]?.amount?.type === 'times') {
-      token.term = BAR;
-    } else if (text === '+') {
-      if (isPlus(tokens[at - 1], token, tokens[at + 1])) token.term = PLUS;
-    } else if (text === 'pack' && !token.amount && tokens[at - 1]?.term.kind === 'ingredient') {
-      if (isFacePack(tokens[at - 1], tokens[at + 1])) token.term = MASK;
-    } else if (term.kind === 'filler' || term.kind === 'connector') {
-      const isRating = text === 'pa' && (hasSpf || tokens[at + 1]?.text === '+');
-      if (!isRating && isSuffix(tokens[at - 1], token, tokens[at + 1])) {
-        token.term = termOf(text, 'variant', 'line');
-      }
-    } else if (
-      namesRange(token, tokens[at + 1]) ||
-      (isForSkin && at > 0 && intensifiesClaim(token, tokens[at + 1]))
-    ) {
-      token.term = termOf(term.word, 'claim');
-    } else if (term.kind === 'coined') {
-      if (text.length > 6 && ENGLISH_ENDING.test(text)) token.term = termOf(term.word, 'claim');
-    } else if (text === 'i' && usesBars) {
-      token.term = BAR;
-    } else if (isListedVitamin(tokens, at)) {
-      token.term = VITAMINS.get(text);
-    }
+    token.term = termInContext(tokens, at, context) || token.term;
   });
 }

@@ -6,11 +6,14 @@ const MOST_EXTRA_WORDS = 6;
 const MOST_FIGURES = 3;
 const OFTEN_UNSAID = new Set(['protein', 'unflavoured']);
 
-/** A sum over letters, so that neither the order of words nor the spaces between them count. */
+/**
+ * A sum over letters, so that neither the order of words nor the spaces between them count. Nor do
+ * A and H, which transliterations put in or leave out.
+ */
 const weightOf = remember((word) => {
   let sum = 0;
-  for (let at = 0; at < word.length; at++) {
-    const mixed = Math.imul(word.charCodeAt(at), 0x9e3779b1);
+  for (const letter of word.replace(/[ah]/g, '')) {
+    const mixed = Math.imul(letter.charCodeAt(0), 0x9e3779b1);
     sum += Math.imul(mixed ^ (mixed >>> 15), 0x85ebca6b) >>> 4;
   }
   return sum;

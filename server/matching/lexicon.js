@@ -1,10 +1,11 @@
 import { remember } from './remember.js';
 import { BRANDS } from './vocabulary/brands.js';
+import { CLAIMS } from './vocabulary/claims.js';
 import * as forms from './vocabulary/forms.js';
 import { FLAVOURS, INGREDIENTS, TASTES } from './vocabulary/ingredients.js';
 import { entriesOf } from './vocabulary/list.js';
 import * as variants from './vocabulary/variants.js';
-import { CLAIMS, CONNECTORS, FILLERS } from './vocabulary/wording.js';
+import { CONNECTORS, FILLERS } from './vocabulary/wording.js';
 
 /** `[kind, group, list]`. Where a spelling is in two lists, the later one holds. */
 const LISTS = [
@@ -47,6 +48,9 @@ function fold(text) {
     .replace(/(.)\1/g, '$1')
     .replace(/(?:am|a|s)$/, '');
 }
+
+/** A transliterated word without the letters that writers put in or leave out: Kanchanar, Kanchnar. */
+export const soundOf = (text) => text.replace(/(?<=.)[ah]/g, '');
 
 /** A tree of words, whose nodes hold the term that the words so far spell. */
 function treeOf(lists) {

@@ -1,6 +1,6 @@
 import { interpret } from './interpret.js';
 import { isBreak } from './tokens.js';
-import { BLENDS } from './vocabulary/ingredients.js';
+import { BLENDS, CLASSICAL, ENRICHMENTS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { PRAISE, RELEASES } from './vocabulary/variants.js';
 
@@ -16,6 +16,7 @@ const LONGEST_CONTINUATION = 8;
 export const isPackAmount = (token) => PACK_AMOUNTS.has(token?.amount?.type);
 export const isStrong = ({ kind }) => kind === 'coined' || kind === 'ingredient';
 
+export const isNaming = ({ kind }) => kind !== 'claim' && kind !== 'trait';
 export const isOwnName = ({ kind, word }) =>
   kind === 'coined' || (kind === 'variant' && word.length === 2);
 
@@ -123,6 +124,8 @@ function joinAddedIngredient(tokens) {
   const at = tokens.findIndex((token) => token.place !== 'head' && token.term.kind !== 'sign');
   if (tokens[at]?.term.word !== 'with') return;
   const pair = [tokens[at - 1], tokens[at + 1]];
+  if (CLASSICAL.has(pair[0]?.term.word) && ENRICHMENTS.has(pair[1]?.term.word))
+    pair[1].place = 'label';
   if (pair.every((token) => token?.term.kind === 'ingredient' && !BLENDED.has(token.term.word))) {
     pair[1].place = 'head';
   }

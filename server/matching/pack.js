@@ -57,9 +57,11 @@ function statedIn(amounts, tokens) {
     sizes.filter(
       (size) => !sizes.some((one) => one !== size && sameSize(totalOf(one, packs), size)),
     );
+  const counts = withoutTotals(sizesOf('count', amounts, tokens));
   return {
     measures: withoutTotals(sizesOf('measure', amounts, tokens)),
-    counts: withoutTotals(sizesOf('count', amounts, tokens)),
+    // The "1's" of "(15 Tablets) 1's" is the one pack.
+    counts: counts.length > 1 ? counts.filter(({ amount }) => amount > 1) : counts,
     times: packs,
   };
 }
@@ -173,7 +175,7 @@ function packOf({ measure, count, times }, dose, bare) {
   if (measure) return { size: measure, times };
   if (bare) return { size: { amount: bare, unit: '', counted: Boolean(dose), exact: true }, times };
   // "Tablets, Pack of 15" is a count, while "Tablets, Pack of 2" hides one.
-  if (dose && times >= 10)
+  if (times >= (dose ? 10 : 30))
     return { size: sizeOf({ type: 'count', value: times, unit: dose }), times: 1 };
   return { size: null, times };
 }

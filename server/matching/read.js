@@ -1,73 +1,22 @@
 import { normaliseBarcode } from '../../rules/barcode.js';
 import { readAmounts } from './amounts.js';
-import { leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
+import { FORMULAS, leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
 import { readBundle } from './bundle.js';
 import { isForSkin, readCreamAsTaste, readForm } from './form.js';
-import { termOf } from './lexicon.js';
-import { isActive, isStrong, placeWords } from './name.js';
+import { isActive, placeWords } from './name.js';
 import { readPack, readPackField } from './pack.js';
+import { sortWords } from './sortWords.js';
 import { mayOmitStrength, readFigures } from './strength.js';
-import { cleanText, isWord, joinPhrases, split } from './tokens.js';
-import { NAMED_BY_PURPOSE, TRADE_NAMES } from './vocabulary/brands.js';
+import { cleanTitle } from './title.js';
+import { isWord, joinPhrases, split } from './tokens.js';
+import { NAMED_BY_PURPOSE } from './vocabulary/brands.js';
+import { INDICATIONS, PARTS_OF_INDICATIONS } from './vocabulary/claims.js';
 import { MEDICINE_FORMS } from './vocabulary/forms.js';
-import { SOURCES } from './vocabulary/ingredients.js';
-import { entriesOf, setOf } from './vocabulary/list.js';
+import { setOf } from './vocabulary/list.js';
 
-const FORMULAS = new Map(entriesOf(TRADE_NAMES).map(([brand, ...formula]) => [brand, formula]));
 const RANGES = setOf(NAMED_BY_PURPOSE);
-const RICH_IN = new Map(Object.entries(SOURCES).map(([source, list]) => [source, setOf(list)]));
-const TRUE_ANYWHERE = setOf('container injector skin grind');
-const PACKAGING = setOf('container injector');
-const CUT_SHORT = /[^ ]{0,30} ?\.\.\.$/;
-const STOCK_CODE = /\b(?:[A-Z]{2}_)?B0[A-Z\d]{8}(?:_[A-Z]{2})?\b/;
 const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
 const NONE = Object.freeze([]);
-
-/** Sorts the words into the name, its labels and traits, and everything that the title says. */
-function sortWords(tokens, brand, packTerms, isWhole) {
-  const sorted = {
-    name: [],
-    spelt: [],
-    written: [brand.id],
-    labels: [],
-    asides: [],
-    traits: [],
-    told: [],
-    words: [],
-  };
-  const formula = FORMULAS.get(brand.id) ?? NONE;
-  const implied = RICH_IN.get(
-    tokens.find(({ term, place }) => place === 'head' && RICH_IN.has(term.word))?.term.word,
-  );
-  for (const token of tokens) {
-    const { kind, group, word } = token.term;
-    if (!isWord(token) || token.text === brand.id) continue;
-    if (token.amount && kind !== 'form' && !PACKAGING.has(group)) continue;
-    if (token.place === 'head') sorted.written.push(token.text);
-    if (kind === 'filler' || kind === 'connector') continue;
-    if (!sorted.words.includes(word)) sorted.words.push(word);
-    if (kind === 'form') continue;
-    const term = implied?.has(word) ? termOf(word, 'claim') : token.term;
-    const place = isWhole ? 'head' : formula.includes(word) ? 'tail' : token.place;
-    if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
-    if (kind === 'trait') {
-      const isNamed = place === 'head' || place === 'label';
-      if (isNamed || TRUE_ANYWHERE.has(group)) sorted.traits.push(term);
-      if (isNamed && group === 'skin') sorted.labels.push(term);
-    } else if (place === 'head') {
-      sorted.name.push(term);
-      sorted.spelt.push(token.text);
-    } else if (place === 'label') sorted.labels.push(term);
-    else if (kind !== 'claim') sorted.told.push(term);
-  }
-  for (const term of packTerms) {
-    if (term.kind === 'trait') sorted.words.push(term.word);
-    if (PACKAGING.has(term.group) && !sorted.traits.some(({ group }) => group === term.group)) {
-      sorted.traits.push(term);
-    }
-  }
-  return sorted;
-}
 
 /** A trade name in a medicine's form, where any added word or number may be another drug. */
 function looksLikeMedicine({ name, traits }, form, brand) {
@@ -83,15 +32,17 @@ function looksLikeMedicine({ name, traits }, form, brand) {
 /** A sunscreen or a day cream has its SPF whether or not the title gives it. */
 const isMadeForSun = (form, { words }) => form.uses.includes('sunscreen') || words.includes('day');
 
+/** "Oily Skin Cleanser", but not "Cleanser for Oily Skin". */
 function isNamedBySkinType(tokens) {
   const first = tokens.find(({ term }) => term.group === 'skin' || term.kind === 'form');
   return first?.term.group === 'skin' && first.place === 'head' && first.term.word !== 'normal';
 }
 
-function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
+function readTitle({ text, words, brand, brandField, packField, isPrefixed, hidesPack }) {
   const tokens = joinPhrases(words, brand.next);
   const amounts = readAmounts(tokens);
   const pack = readPack(amounts, tokens, packField);
+  if (hidesPack && pack.times === 1) pack.size = null;
   readCreamAsTaste(tokens);
   const forSkin = isForSkin(tokens);
   const isTradeName = FORMULAS.has(brand.id);
@@ -128,27 +79,35 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed }) {
     isSpfNamed: Boolean(spf) && tokens[spf.from].place === 'head' && !isMadeForSun(form, sorted),
     protein: valueOf('protein'),
     age: valueOf('age'),
+    servings: valueOf('servings') || packField.servings || null,
     form,
     pack,
     bundle,
     isForSkin: forSkin,
     spellsOutVitamin: /vitamin/i.test(text),
-    isNamedBySkinType: isNamedBySkinType(tokens),
+    isNamedBySkinType: sorted.traits.length > 0 && isNamedBySkinType(tokens),
     isTradeName,
+    // A brand of many products, which its name alone does not identify.
     isRange: (brand.isListed && !isTradeName) || RANGES.has(brand.id),
     isMedicine: looksLikeMedicine(sorted, form, brand),
     mayOmitStrength: !isTradeName && mayOmitStrength(sorted.name, figures),
     barcodes: NONE,
     unprefixed: null,
   };
-  const servings = valueOf('servings') || packField.servings || null;
-  return { parts, text, tokens, words, brand, brandField, isPrefixed, servings };
+  return { parts, text, tokens, words, brand, brandField, isPrefixed };
+}
+
+/** Whether a title may open with a brand. Beside a maker's name, even "Fair Eye Cream" may. */
+function mayOpenWithBrand(own, words, { isCompany }) {
+  const term = words[own.first]?.term;
+  if (own.isListed || (own.id && term.kind !== 'claim')) return true;
+  if (!isCompany || !/claim|variant/.test(term?.kind)) return false;
+  return !INDICATIONS.has(term.word) && !PARTS_OF_INDICATIONS.has(term.word);
 }
 
 /** The parts, with the text and tokens that they were read from. */
 export function analyse({ title, brand, pack }) {
-  const clean = cleanText(title).replace(STOCK_CODE, '');
-  const text = clean.endsWith('...') ? clean.replace(CUT_SHORT, '') || clean : clean;
+  const { text, hidesPack } = cleanTitle(title);
   const packField = readPackField(String(pack ?? ''));
   const words = split(text);
   let own = leadingBrand(words);
@@ -157,7 +116,15 @@ export function analyse({ title, brand, pack }) {
   if (!own.id && startsWithField(brandField, words, own.first)) {
     own = leadingBrand(words, { isNamed: true });
   }
-  const asWritten = { text, words, brand: own, brandField, packField, isPrefixed: false };
+  const asWritten = {
+    text,
+    words,
+    brand: own,
+    brandField,
+    packField,
+    hidesPack,
+    isPrefixed: false,
+  };
   if (!needsPrefix(brandField, own, words, packField.isFramed)) return readTitle(asWritten);
 
   const prefixed = `${brandField.name} ${text}`;
@@ -170,7 +137,7 @@ export function analyse({ title, brand, pack }) {
     isPrefixed: true,
   });
   // The field may have named the maker after all, so the title's own brand is kept as well.
-  if (own.isListed || (own.id && words[own.first].term.kind !== 'claim')) {
+  if (mayOpenWithBrand(own, words, brandField)) {
     reading.parts.unprefixed = readTitle(asWritten).parts;
   }
   return reading;

@@ -46,6 +46,21 @@ export const describeFigures = ({ figures }) =>
 
 const allOf = ({ figures }) => [...figures.named, ...figures.told];
 
+/**
+ * With the main strength agreed, a supplement's title may go on to its lesser ingredients, or say
+ * how rich its extract is: "70% HCA, 800 mg".
+ */
+function addsLesserFigures(a, b, unmatched) {
+  const [ours, theirs] = [a.figures.named, b.figures.named];
+  if (ours.length === 0 || theirs.length === 0) return false;
+  if (!a.name.some(isActive) || !b.name.some(isActive)) return false;
+  if (isEqual(ours[0], theirs[0])) return unmatched.every(({ unit }) => unit);
+  const weights = [ours, theirs].map((figures) => figures.find(({ unit }) => unit === 'mg'));
+  return (
+    weights.every(Boolean) && isEqual(...weights) && unmatched.every(({ unit }) => unit === '%')
+  );
+}
+
 /** 'agree', 'doubt' or 'conflict'. */
 export function compareFigures(a, b) {
   const [ours, theirs] = [a.figures.named, b.figures.named];
@@ -65,14 +80,11 @@ export function compareFigures(a, b) {
   }
   const isOneSided = allOurs.length === 0 || allTheirs.length === 0;
   if (unmatched.length === 0) return isMedicine && isOneSided ? 'doubt' : 'agree';
-  // With the main strength agreed, a supplement's title may go on to its lesser ingredients.
-  const leadsAgree = ours.length > 0 && theirs.length > 0 && isEqual(ours[0], theirs[0]);
-  const listsIngredients = a.name.some(isActive) && b.name.some(isActive);
-  if (leadsAgree && listsIngredients && !isMedicine && unmatched.every(({ unit }) => unit))
-    return 'agree';
+  if (isMedicine) return 'doubt';
+  if (addsLesserFigures(a, b, unmatched)) return 'agree';
   const stating = notIn(ours, allTheirs).length > 0 ? a : b;
   const isWeight = unmatched.every(({ unit }) => unit === 'mg' || unit === 'mcg');
-  return isWeight && stating.mayOmitStrength && !isMedicine ? 'agree' : 'doubt';
+  return isWeight && stating.mayOmitStrength ? 'agree' : 'doubt';
 }
 
 /** Whether both names lead with one strength, which says much about their being one product. */

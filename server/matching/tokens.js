@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities';
 import { longestPhrase, lookUp, termOf } from './lexicon.js';
 import { misspelt } from './typos.js';
-import { STRENGTH_UNITS } from './vocabulary/units.js';
+import { SPELT_NUMBERS, STRENGTH_UNITS } from './vocabulary/units.js';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -12,6 +12,7 @@ const NUMBER = termOf('', 'number');
 const BREAK = termOf('', 'break');
 const SIGN = termOf('', 'sign');
 const SIGNS = new Set(['+', '%', '/', '*', "'s"]);
+const BEFORE_NUMBERS = new Set(['of', 'buy', 'get']);
 const ABBREVIATED = 4;
 
 /** A store's text as plain, single-spaced characters, cut to a length that bounds all later work. */
@@ -39,6 +40,10 @@ export function cleanText(value) {
 function isShortWordInCapitals(text, at) {
   return text[at + 1] <= 'Z' && /[a-z]/.test(text) && !/^.. [A-Z]{4}/.test(text.slice(at, at + 7));
 }
+
+/** "Pack of Two", "Buy One Get One" and "Twin Pack". */
+const isSpeltNumber = (piece, previous, text, end) =>
+  (BEFORE_NUMBERS.has(previous?.text) || text.startsWith(' pack', end)) && SPELT_NUMBERS.has(piece);
 
 function tokenOf(text, term, start, end, glued) {
   const isPlural = text.endsWith('s');
@@ -78,6 +83,9 @@ export function split(text) {
     } else if ((first >= '0' && first <= '9') || first === '.') {
       token.term = NUMBER;
       token.value = Number(piece.replaceAll(',', ''));
+    } else if (isSpeltNumber(piece, previous, lower, PIECE.lastIndex)) {
+      token.term = NUMBER;
+      token.value = SPELT_NUMBERS.get(piece);
     } else if (SIGNS.has(piece)) {
       token.term = SIGN;
     } else if (piece === '&' || (first >= 'a' && !'{|}'.includes(first))) {

@@ -7,7 +7,7 @@ export const BRANDS = `
   muscletech=muscle-tech myprotein=my-protein bigmuscles=big-muscles ultimate-nutrition
   universal-nutrition as-it-is=asitis=as-it-is-nutrition fast-and-up=fast-up=fastandup=fast-n-up=fastup
   gnc=gnc-herbal-plus=gnc-pro-performance dymatize isopure avvatar nakpro oziva plix kapiva wellbeing-nutrition carbamide-forte
-  himalayan-organics truebasics=true-basics now-foods natures-bounty=nature-bounty
+  himalayan-organics truebasics=true-basics natures-bounty=nature-bounty
   natures-velvet=nature-velvet natures-essence=nature-essence nature-made healthvit healthaid=health-aid
   healthyhey=healthy-hey pure-nutrition zenith-nutrition the-whole-truth=whole-truth yoga-bar=yogabar
   ritebite=rite-bite true-elements be-bodywise=bodywise man-matters power-gummies seven-seas=sevenseas
@@ -37,6 +37,17 @@ export const BRANDS = `
   pudin-hara=dabur-pudin-hara honitus=dabur-honitus volini moov iodex
   vicks eno digene dettol savlon amrutanjan tiger-balm itch-guard ring-guard refresh
   a-to-z tata-1-mg=tata-1mg apollo-pharmacy=apollo-life pharmeasy liveasy=liv-easy everherb netmeds
+  now-foods=now natures-way natures-answer doctors-best doctors-choice life-extension
+  sports-research puritans-pride garden-of-life nordic-naturals solgar blackmores nutrabay wellcore
+  labrada scivation cellucor musclepharm=muscle-pharm bpi-sports=bpi rule-1=rule-one scitron
+  steadfast ronnie-coleman kevin-levrone one-science protein-world origin-nutrition cosmix zingavita
+  setu chicnutrix unived nutrafirst naturyz trexgenics sharrets bold-care mars-by-ghc
+  upakarma krishnas=krishna vedic-roots just-jaivik merlion-naturals sandu unjha vyas axiom
+  swadeshi vaidyaratnam nagarjuna dindayal deep-ayurveda rasayanam auric siddhayu
+  aqualogica foxtale pilgrim deconstruct chemist-at-play conscious-chemist juicy-chemistry
+  organic-harvest vaadi-herbals=vaadi oshea-herbals=oshea shahnaz-husain beardo ustraa man-arden
+  innisfree cosrx laneige clinique medimix pears santoor eucerin fixderma
+ 
 `;
 
 /**
@@ -60,6 +71,7 @@ export const TRADE_NAMES = `
 export const NAMED_BY_PURPOSE = `
   crocin dolo calpol panadol tylenol advil nasivion otrivin sudafed mucinex robitussin
   refresh systane cofsils
+  centrum revital supradyn wellman wellwoman a-to-z protinex
 `;
 
 /** Short names that mean the brand only as a title's first word, or beside the full name. */
@@ -71,6 +83,8 @@ export const MAKERS = `
   intas zydus cadila glenmark ipca usv fdc wockhardt piramal reckitt alembic aristo macleods ajanta
   emcure eris galderma haleon hul unilever janssen boehringer astrazeneca danone nutricia meyer
   nestle cadbury emami amway
+  vitabiotics brinton curatio glowderma ethicare canixa leeford hegde wallace indoco hetero biocon
+  allergan alcon organon
 `;
 
 /** Any of these in a brand field marks it as a company's name. */

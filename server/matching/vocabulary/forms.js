@@ -4,10 +4,11 @@ import { setOf } from './list.js';
 export const DOSE_FORMS = `
   tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets
   capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=soflet=soflets=capsul=licaps
-  gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection
-  inhaler
-  rotacap=rotacaps respicap respule suppository=suppositories pessary=pessaries patch=patches=plaster
-  bar diskette gum=gums=chewing-gum=chewing-gums oral-strip=oral-strips=thin-strips=oral-thin-strips
+  gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille
+  injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection inhaler
+  rotacap=rotacaps respicap respule suppository=suppositories pessary=pessaries
+  patch=patches=plaster bar diskette gum=gums=chewing-gum=chewing-gums
+  oral-strip=oral-strips=thin-strips=oral-thin-strips
 `;
 
 /** Counted, but with another form inside. */
@@ -16,19 +17,20 @@ export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags=in
 /** What a product for the skin or hair does. */
 export const USES = `
   cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam
-  body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream hand-wash=handwash scrub=facescrub=exfoliator
+  body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream
+  hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
-  sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar
-  shampoo conditioner kit bleach primer sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste
-  talc=dusting-powder mist
+  sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream
+  soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar shampoo conditioner kit bleach primer
+  sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste mist
 `;
 
 export const TEXTURES = `
   gel=jel cream=creme=crme=creams lotion ointment=oint balm=rub emulsion spray roll-on=rollon
   oil=tel=tail=taila=tailam=thailam=thaila powder=churna=churan=choorna=choornam=churnam=pwd
-  granules=granule syrup=syp=syr suspension=susp expectorant drops=drop solution liquid tonic
-  juice=swaras paste=avaleha=avaleh=awaleha=awaleh jelly resin stick liniment dilution tincture=mother-tincture
-  paint
+  granules=granule syrup=syp=syr suspension=susp=dry-syrup expectorant drops=drop solution liquid
+  tonic juice=swaras paste=avaleha=avaleh=awaleha=awaleh jelly resin stick liniment dilution
+  tincture=mother-tincture paint talc=dusting-powder
 `;
 
 /** Loose names, each with the textures that a store may mean by it. */
@@ -37,7 +39,7 @@ export const LOOSE_TEXTURES = {
   tonic: setOf('syrup paste'),
   solution: setOf('drops syrup'),
   syrup: setOf('expectorant'),
-  powder: setOf('granules'),
+  powder: setOf('granules talc'),
 };
 
 /** Stores often leave these out, as the name implies them. */
@@ -53,7 +55,7 @@ export const FLUIDS = setOf(`
 
 export const ORAL_USES = setOf('mouthwash gargle toothpaste');
 
-export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick');
+export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick talc');
 
 /** Where it is applied. The first two are often left out; the others make another product. */
 export const BROAD_SITES = `face=facial body`;
@@ -70,9 +72,11 @@ export const INJECTORS = `
   vial cartridge pen=pre-filled-pen=prefilled-pen syringe=pre-filled-syringe=prefilled-syringe=pfs
 `;
 
+export const INSULIN_PENS = setOf('flexpen flextouch penfill solostar kwikpen');
+
 export const MEDICINE_FORMS = setOf(`
-  tablet capsule injection inhaler rotacap respicap respule suppository syrup suspension expectorant drops
-  ointment solution
+  tablet capsule injection inhaler rotacap respicap respule suppository syrup suspension expectorant
+  drops ointment solution
 `);
 
 /** A form, and the one that a title may give in its place. */

@@ -1,3 +1,5 @@
+import { setOf } from './list.js';
+
 /** Ingredients, by the category that they point to. */
 export const INGREDIENTS = {
   vitamins: `
@@ -10,11 +12,13 @@ export const INGREDIENTS = {
     biotin=vitamin-b-7 folic=folic-acid=folate=vitamin-b-9 omega3=omega-3 omega369=omega-3-6-9 omega
     fish-oil=fishoil cod-liver-oil=cod-liver krill=krill-oil salmon flaxseed=flax-seed=flax=flaxseeds=flax-seeds
     primrose=evening-primrose dha epa coq10=coq-10=co-q-10=coenzyme-q-10=co-enzyme-q-10=q-10 melatonin
-    glutathione collagen probiotic prebiotic lutein zeaxanthin astaxanthin resveratrol lycopene
+    glutathione=l-glutathione collagen probiotic=pro-biotic prebiotic lutein zeaxanthin astaxanthin resveratrol lycopene
     glucosamine chondroitin msm lipoic=alpha-lipoic=alpha-lipoic-acid inositol choline quercetin
-    spirulina chlorella ginkgo=ginkgo-biloba=gingko ginseng milk-thistle=silymarin cranberry grape-seed=grapeseed
-    theanine keratin lecithin enzyme fibre=fiber colostrum berberine saw-palmetto maca valerian
-    carotene nac=acetyl-cysteine echinacea elderberry bilberry
+    spirulina chlorella ginkgo=ginkgo-biloba=gingko ginseng=panax-ginseng milk-thistle=silymarin cranberry grape-seed=grapeseed
+    theanine=l-theanine keratin lecithin enzyme fibre=fiber colostrum berberine saw-palmetto maca valerian
+    carotene nac=acetyl-cysteine=n-acetyl-cysteine=n-acetyl-l-cysteine echinacea elderberry bilberry
+    sesbania silica bromelain hemp algae=algal kelp chlorophyll acai rhodiola
+    tryptophan tyrosine gaba htp sea-buckthorn=seabuckthorn nmn
   `,
   minerals: `
     calcium magnesium zinc iron=ferrous selenium chromium potassium iodine copper boron manganese
@@ -23,34 +27,36 @@ export const INGREDIENTS = {
     whey protein=proteins plant-protein=vegan-protein=plant-based-protein casein pea soy=soya albumen
   `,
   fitness: `
-    gainer creatine bcaa eaa glutamine arginine carnitine citrulline alanine taurine leucine lysine hmb zma cla
+    gainer creatine bcaa=bcaa-2-:-1-:-1=branched-chain-amino-acids=branched-chain-amino-acid eaa=essential-amino-acids glutamine=l-glutamine arginine=l-arginine carnitine=l-carnitine=l-carnitine-l-tartrate=carnitine-l-tartrate citrulline=l-citrulline alanine=beta-alanine taurine=l-taurine leucine=l-leucine lysine=l-lysine hmb zma cla=conjugated-linoleic-acid
     pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
-    nitric-oxide testosterone=testo tribulus garcinia=garcinia-cambogia green-coffee mct glucose dextrose
+    nitric-oxide testosterone=testo tribulus=tribulus-terrestris garcinia=garcinia-cambogia green-coffee mct glucose dextrose
     maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb
   `,
   ayurveda: `
-    ashwagandha=ashvagandha=aswagandha=ashwagandh=ashwaganda=asvagandha shilajit=shilajeet=silajit=shilajith
+    ashwagandha=ashvagandha=aswagandha=ashwagandh=ashwaganda=asvagandha=withania-somnifera=withania=indian-ginseng shilajit=shilajeet=silajit=shilajith
     chyawanprash=chyavanprash=chyawanprasha=chyavanaprasha=chyavanaprasam=chyavanaprash=chawanprash=chyawanprasham=chywanprash
-    triphala=trifala=trifla=triphla amla=amalaki=aamla=awla giloy=guduchi=giloe tulsi=tulasi neem=nim
-    brahmi=bacopa shatavari=satavari=shatavar=satawar arjuna=arjun haritaki=harad=harde=haritki baheda=bibhitaki
-    turmeric=haldi=haridra curcumin moringa=shigru karela jamun methi=fenugreek gokshura=gokhru=gokshur
-    musli=moosli safed kaunch=kapikachhu mulethi=yashtimadhu=licorice=liquorice manjistha=manjishtha
-    punarnava shankhpushpi=shankhapushpi jatamansi tagara=tagar guggul=guggulu=guggal=gugglu shallaki=boswellia
+    triphala=trifala=trifla=triphla amla=amalaki=aamla=awla=emblica-officinalis=indian-gooseberry=gooseberry=amlaki giloy=guduchi=giloe=tinospora-cordifolia=tinospora tulsi=tulasi=holy-basil=ocimum-sanctum neem=nim=azadirachta-indica
+    brahmi=bacopa=bacopa-monnieri shatavari=satavari=shatavar=satawar=asparagus-racemosus arjuna=arjun=terminalia-arjuna haritaki=harad=harde=haritki=terminalia-chebula baheda=bibhitaki=terminalia-bellirica
+    turmeric=haldi=haridra=curcuma-longa curcumin moringa=shigru=moringa-oleifera=drumstick=drum-stick karela=bitter-gourd=bitter-melon=momordica-charantia jamun methi=fenugreek gokshura=gokhru=gokshur=gokharu
+    musli=moosli safed kaunch=kapikachhu=mucuna=mucuna-pruriens=kaunch-beej=kapikacchu mulethi=yashtimadhu=licorice=liquorice=glycyrrhiza-glabra manjistha=manjishtha=rubia-cordifolia
+    punarnava shankhpushpi=shankhapushpi jatamansi tagara=tagar guggul=guggulu=guggal=gugglu shallaki=boswellia=boswellia-serrata
     gymnema=gymnema-sylvestre=gudmar=meshashringi vasaka=vasa trikatu sitopaladi avipattikar hingwashtak
-    dashmool=dashamoola bhringraj=bhringaraj=bhringa kalonji isabgol=psyllium=isabgul senna noni
+    dashmool=dashamoola bhringraj=bhringaraj=bhringa=eclipta-alba kalonji=nigella-sativa=black-seed isabgol=psyllium=isabgul=ispaghula=sat-isabgol senna noni
     aloe=aloe-vera=aloevera wheatgrass=wheat-grass barley alfalfa garlic=lasuna ginger=sunthi=adrak
-    pepper piperine=bioperine cinnamon=dalchini clove ajwain hing bael kutki kalmegh nirgundi ashoka lodhra
+    pepper piperine=bioperine cinnamon=dalchini clove ajwain hing bael=aegle-marmelos=bilva kutki kalmegh=andrographis nirgundi ashoka lodhra
     vati=bati=gutika=gulika=vatika ras=rasa bhasma pishti kadha=kwath=kashayam=kashaya=kwatham=kada
     asava=asav=asavam arishta=arishtam=arisht ghrita=ghritam=ghrit rasayan=rasayana=rasayanam lehyam=leham
     mahanarayan chandraprabha kumkumadi gulkand gond swarna=swarn=suvarna ark pak majun
   `,
   skincare: `
     niacinamide hyaluronic salicylic glycolic lactic kojic azelaic mandelic ferulic retinol ceramide
-    peptide arbutin=alpha-arbutin aha bha pha squalane bakuchiol cica=centella benzoyl tranexamic urea
+    peptide arbutin=alpha-arbutin aha bha pha squalane bakuchiol cica=centella=centella-asiatica=gotu-kola benzoyl tranexamic urea
     glycerin=glycerine calamine charcoal clay=mud multani=multani-mitti ubtan tea-tree=teatree
     shea argan jojoba rosehip olive sandalwood=sandal=chandan lavender jasmine hibiscus chamomile
     rosemary eucalyptus lemongrass cucumber tomato carrot avocado walnut apricot rice oat=oatmeal
     seaweed pearl snail bamboo onion castor sesame mustard wheatgerm petroleum rose-water=rosewater=gulab-jal
+    kaolin calendula kakadu mulberry witch-hazel willow-bark redensyl procapil panthenol allantoin
+    grapefruit geranium patchouli ylang-ylang marigold shikakai reetha henna
   `,
   medicines: `
     paracetamol=acetaminophen ibuprofen aspirin diclofenac aceclofenac nimesulide naproxen mefenamic
@@ -60,7 +66,7 @@ export const INGREDIENTS = {
     telmisartan losartan atenolol atorvastatin rosuvastatin thyroxine amoxicillin=amoxycillin azithromycin
     cefixime ciprofloxacin ofloxacin metronidazole doxycycline albendazole fluconazole clotrimazole
     ketoconazole luliconazole terbinafine mupirocin povidone=povidone-iodine chlorhexidine minoxidil
-    xylometazoline oxymetazoline nicotine ors saline insulin
+    xylometazoline oxymetazoline nicotine ors=oral-rehydration-salts=oral-rehydration-salt saline insulin
   `,
 };
 
@@ -71,6 +77,9 @@ export const FLAVOURS = `
   thandai cookie=cookies=cookies-and-cream=cookies-n-cream=cookie-and-cream brownie fudge mocha
   cappuccino latte hazelnut bubblegum=bubble-gum mixed-fruit=mix-fruit=mixed-fruits fruit-punch
   tutti-frutti unflavoured=unflavored=flavourless=flavorless=plain malt blackcurrant=black-currant
+  kaala-khatta=kala-khatta aam-panna pina-colada tiramisu cheesecake lemonade=nimbu-pani falooda
+  mojito
+  dark-chocolate=dark-choco=dark-chocolaty
 `;
 
 /** Tastes that may as well be an ingredient that the description praises. */
@@ -86,6 +95,7 @@ export const TASTES = `
 export const SOLD_IN_ONE_STRENGTH = `
   flaxseed cod-liver-oil primrose spirulina chlorella milk-thistle grape-seed cranberry ginkgo ginseng
   garcinia green-coffee green-tea tribulus maca saw-palmetto apple-cider-vinegar arginine carnitine cla
+  sea-buckthorn elderberry echinacea bilberry valerian berberine colostrum
 `;
 
 /** The strength that a title means when it gives none. */
@@ -103,9 +113,15 @@ export const BLENDS = `
 `;
 
 /** Kinds of product that one store names beside a product's own name and another leaves out. */
-export const DESCRIPTORS = `
+export const DESCRIPTORS = setOf(`
   multivitamin protein whey chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
-`;
+`);
+
+export const OF_ANIMAL_ORIGIN = setOf('omega omega3 omega369 collagen');
+
+/** Classical preparations, which come with and without gold or jaggery under one name. */
+export const CLASSICAL = setOf('vati ras chyawanprash');
+export const ENRICHMENTS = setOf('gold swarna jaggery');
 
 /** Powders that are unflavoured unless the title says otherwise. */
 export const PLAIN_BY_DEFAULT = `raw concentrate creatine glutamine citrulline`;
@@ -124,4 +140,5 @@ export const SOURCES = {
   collagen: 'peptide',
   zma: 'zinc magnesium vitamin-b6',
   charcoal: 'bamboo',
+  'apple-cider-vinegar': 'raw',
 };

@@ -18,7 +18,7 @@ export const MEASURES = {
 };
 
 export const STRENGTH_UNITS = namesOf(`
-  mg=mgs=milligram=milligrams mcg=ug=μg=microgram=micrograms iu=ius=au billion=bn million
+  mg=mgs=milligram=milligrams mcg=ug=μg=microgram=micrograms iu=ius=au=ui billion=bn million
 `);
 
 export const MILLIGRAMS = { mg: 1, mcg: 0.001, g: 1000 };
@@ -43,9 +43,8 @@ export const SERVINGS = setOf('serving servings serves serve scoops');
 export const COUNT_ADJECTIVES = setOf(`
   veg vegetarian veggie vegan vegetable v n soft hard gelatin gelatine liquid-filled chewable
   effervescent coated film enteric uncoated sugar-free mini easy to swallow herbal ayurvedic natural
-  sublingual dispersible plant based oral single delicious tasty flavoured flavored
-  rapid release timed delayed slow quick fast dissolving melt thin nano yummy liquid filled dip
-  infusion
+  sublingual dispersible plant based oral single delicious tasty flavoured flavored rapid release
+  timed delayed slow quick fast dissolving melt thin nano yummy liquid filled dip infusion
 `);
 
 /** A number before one of these counts something other than the pack: "12 herbs", "48 hours". */
@@ -53,14 +52,17 @@ export const BOASTS = setOf(`
   herbs herb nutrients ingredients vitamins minerals essential ayurvedic potent vital natural
   powerful active actives more hours hour hr hrs h days day weeks week minutes min mins seconds
   strains superfoods benefits signs calories calorie kcal cal sprays drops doses metered mdi md
-  times step steps amino key probiotic botanicals extracts uses cups star layer layers
-  trace other elements antioxidants enzymes superherbs vegetables fruits greens oils types amazing
-  key skin premium pure organic plant clinically rare precious unique immunity hour washes
-  applications
+  times step steps amino key probiotic botanicals extracts uses cups star layer layers trace other
+  elements antioxidants enzymes superherbs vegetables fruits greens oils types amazing skin premium
+  pure organic plant clinically rare precious unique immunity washes applications
 `);
 
 /** An inhaler's pack is its number of doses. */
 export const PUFFS = setOf('md mdi metered metered-dose doses actuations');
+
+export const SPELT_NUMBERS = new Map(
+  Object.entries({ one: 1, two: 2, twin: 2, three: 3, four: 4, five: 5, six: 6, ten: 10 }),
+);
 
 export const ORDINALS = setOf('st nd rd th');
 
@@ -68,10 +70,12 @@ export const ORDINALS = setOf('st nd rd th');
 export const PERIODS = setOf('day days week weeks month months');
 export const COURSES = setOf('pack supply course plan');
 
+export const AGE_LIMITS = setOf('after above over under below from age ages');
 export const AGES = setOf('years year yrs yr months month');
 
 /** "25 g protein" describes a serving. */
 export const PER_SERVING = setOf(`
   protein proteins bcaa bcaas eaa eaas carbs carb carbohydrates glutamine glutamic fibre fiber sugar
-  fat carbohydrate dietary creatine collagen pure whey per serving scoop leucine citrulline plant vegan
+  fat carbohydrate dietary creatine collagen pure whey per serving scoop leucine citrulline plant
+  vegan
 `);

@@ -1,0 +1,49 @@
+/* What follows two names that agree: short labels, and the description. */
+import { against, doubt, list } from './findings.js';
+import { isActive, isNaming, isStrong } from './name.js';
+import { shareStrength } from './strength.js';
+import { DESCRIPTORS } from './vocabulary/ingredients.js';
+import { GRADES } from './vocabulary/variants.js';
+
+export function compareLabels(a, b, shared) {
+  const unmatched = (terms, other) => terms.filter((term) => !other.words.includes(term.word));
+  const [ours, theirs] = [unmatched(a.labels, b), unmatched(b.labels, a)];
+  const isTelling = (term) => isNaming(term) || (a.isForSkin && b.isForSkin);
+  const allOurs = [...ours.filter(isTelling), ...unmatched(a.asides, b)];
+  const allTheirs = [...theirs.filter(isTelling), ...unmatched(b.asides, a)];
+  if (allOurs.length > 0 && allTheirs.length > 0)
+    return doubt(`variant: ${against(allOurs, allTheirs)}`);
+  // Where only claims name a cosmetic, an unknown word further on may be its scent or its line.
+  const unknown = [...allOurs, ...allTheirs].filter(({ kind }) => kind === 'coined');
+  const isThin = a.isForSkin && shared.length > 0 && !shared.some(isNaming);
+  const otherLabels = allOurs.length > 0 ? theirs : ours;
+  if (unknown.length > 0 && (isThin || (otherLabels.length > 0 && !shared.some(isStrong)))) {
+    return doubt(`only one says ${list(unknown)}`);
+  }
+  // After a name of its own or a herb, a nutrient or a use in brackets only explains that name.
+  const isHerb = shared.some(({ group }) => group === 'ayurveda');
+  const hasOwnName = isHerb || shared.some(({ kind }) => kind === 'coined');
+  const explains = ({ kind, group, word }) =>
+    DESCRIPTORS.has(word) ||
+    (isHerb && word === 'diabetic') ||
+    (hasOwnName && kind === 'ingredient' && !/taste|flavour|skincare/.test(group));
+  const isGrade = ({ word }) => GRADES.has(word) && shareStrength(a, b);
+  const alone = [...ours, ...theirs].filter(
+    (term) => isNaming(term) && !explains(term) && !isGrade(term),
+  );
+  return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
+}
+
+/** Where the name leaves it open, "… with Neem" and "… with Charcoal" may be two products. */
+export function compareDescriptions(a, b, shared) {
+  const isSkincare = a.isForSkin && b.isForSkin;
+  if (shared.some(isSkincare ? isActive : isStrong)) return null;
+  const [ours, theirs] = [a, b].map(({ told }) =>
+    told.filter((term) => term.kind === 'ingredient'),
+  );
+  const overlap =
+    ours.some((term) => b.words.includes(term.word)) ||
+    theirs.some((term) => a.words.includes(term.word));
+  const apart = ours.length > 0 && theirs.length > 0 && !overlap;
+  return apart ? doubt(`described with ${against(ours, theirs)}`) : null;
+}
