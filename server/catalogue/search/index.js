@@ -48,6 +48,8 @@ export function createSearchIndex() {
   db.exec(`create virtual table products using fts5(
     words, content='', detail=none, columnsize=0, prefix='2 3',
     tokenize="ascii tokenchars '.${LEAD}'")`);
+  // Every segment slows a query, so they are merged a little sooner than FTS5 would.
+  db.exec(`insert into products (products, rank) values ('automerge', 3)`);
   const insert = db.prepare('insert into products (rowid, words) values (?, ?)');
   const remove = db.prepare(
     `insert into products (products, rowid, words) values ('delete', ?, ?)`,

@@ -27,6 +27,10 @@ function oneSlipFrom(word) {
   return slips;
 }
 
+// All vowels count as one first sound.
+const firstSound = (sound) => consonantsOf(sound.slice(0, 1));
+const soundKey = (sound) => `${firstSound(sound)} ${consonantsOf(sound)}`;
+
 function file(groups, key, word) {
   if (groups.has(key)) groups.get(key).push(word);
   else groups.set(key, [word]);
@@ -36,9 +40,9 @@ function file(groups, key, word) {
 export function createSpelling() {
   const known = new Map();
   const byStart = new Map();
-  // Few queries need sounds, so a word is filed by its sound only when one does.
-  const byConsonants = new Map();
-  const unsounded = [];
+  // Few queries need sounds, so a word waits under its start until one with that first sound does.
+  const bySound = new Map();
+  const unsounded = new Map();
   const startingLike = (word) => byStart.get(word.slice(0, 2)) ?? [];
 
   /** The commonest of these that a product has, as they are or in their standard spellings. */
@@ -58,7 +62,7 @@ export function createSpelling() {
     known.set(word, { uses: 1 });
     if (/\d/.test(word)) return;
     file(byStart, word.slice(0, 2), word);
-    unsounded.push(word);
+    file(unsounded, word.slice(0, 2), word);
   }
 
   return {
@@ -95,11 +99,13 @@ export function createSpelling() {
 
     /** The known words that sound most like this one, which may be in Hindi's script. */
     alike(word) {
-      for (const other of unsounded.splice(0)) {
-        file(byConsonants, consonantsOf(soundOf(other)), other);
-      }
       const sound = soundOf(word);
-      const others = byConsonants.get(consonantsOf(sound)) ?? [];
+      for (const [start, waiting] of unsounded) {
+        if (firstSound(soundOf(start)) !== firstSound(sound)) continue;
+        for (const other of waiting) file(bySound, soundKey(soundOf(other)), other);
+        unsounded.delete(start);
+      }
+      const others = bySound.get(soundKey(sound)) ?? [];
       const gaps = others.map((other) => distance(sound, soundOf(other)));
       const least = Math.min(...gaps, Math.floor(sound.length / LETTERS_A_WRONG_VOWEL));
       return asCorrections(others.filter((_, at) => gaps[at] === least));
