@@ -155,6 +155,12 @@ test('a cheaper near miss, other pack or sold-out listing is not the offer', asy
   assert.equal((await compare()).offers[0].price, 33);
 });
 
+test('a listing with no price for one pack is unconfirmed, not missing', async (t) => {
+  const store = fakeStore('netmeds', { reply: () => [listing({ price: null })] });
+  const { compare } = await setUp(t, [store]);
+  assert.equal((await compare()).results[0].status, 'unconfirmed');
+});
+
 test('a price far below the others is held back, even when it arrives first', async (t) => {
   const wrong = fakeStore('netmeds', { reply: () => [listing({ price: 6 })] });
   const { compare } = await setUp(t, [wrong, fakeStore('amazon'), fakeStore('flipkart')]);

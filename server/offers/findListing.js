@@ -33,7 +33,7 @@ export async function findListing({ store, product, place, ref, options, catalog
 
   const { same, unsure } = await judge(await store.search(storeQuery(product), place, options));
   const listing = await pricedListing(store, same, place, options);
-  if (!listing) return { status: unsure.length > 0 ? 'unconfirmed' : 'not_listed' };
+  if (!listing) return { status: same.length + unsure.length > 0 ? 'unconfirmed' : 'not_listed' };
   // A product page can turn out to be another pack than the search row that led to it.
   if (store.confirm && (await judge([listing])).same.length === 0) return { status: 'unconfirmed' };
   return { status: 'offer', listing, searched: true };
