@@ -41,9 +41,9 @@ const withOtherPacks = (product) => [
   ...(Array.isArray(product?.children) ? product.children : []),
 ];
 
-/** A price below the regular one is "dual pricing" and may have a condition, so it is not taken. */
-function readPrice({ prim_price: { sp, rsp } }) {
-  return Math.max(fromRupees(sp), fromRupees(rsp ?? sp));
+/** Under "dual pricing" the lower price may have a condition, so the regular one is taken. */
+function readPrice({ prim_price: { sp, rsp }, camp_detail: campaign }) {
+  return campaign?.dual_pricing ? Math.max(fromRupees(sp), fromRupees(rsp)) : fromRupees(sp);
 }
 
 function readProduct(product, timeByArea) {

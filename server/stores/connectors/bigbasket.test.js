@@ -15,8 +15,8 @@ test('reads a real location and search, with nested packs', CAPTURES, async (t) 
   replies.search = capture('bigbasket/search-amul-butter.json');
   const listings = await search(MUMBAI);
   assert.equal(listings.length, 7);
-  assertHas(listings[0], { brand: 'Milky Mist', price: 40000, delivery: { minutes: 5 } });
-  assertHas(listings[1], { pack: '100 g', price: 8500, mrp: 8500, inStock: false });
+  assertHas(listings[0], { brand: 'Milky Mist', price: 38900, delivery: { minutes: 5 } });
+  assertHas(listings[1], { pack: '100 g', price: 8300, mrp: 8500, inStock: false });
 
   // This record was captured in a service area that does not cover that address.
   productsOf(replies).push(capture('bigbasket/product-record-with-eta.json'));
@@ -120,6 +120,7 @@ test('dual pricing gives the regular price, and "not for sale" is not in stock',
   const { replies, first } = await standIn(t, 'bigbasket');
   const [{ pricing, availability }] = productsOf(replies);
   pricing.discount.prim_price.sp = '99';
+  pricing.discount.camp_detail = { dual_pricing: true };
   availability.not_for_sale = true;
   assertHas(await first(), { price: 12000, inStock: false });
 });
