@@ -62,6 +62,7 @@ const OFFER_COLUMNS = [...PRICE_COLUMNS, 'title', 'url', 'fee', 'delivery_text']
 
 /** With `pricesOnly`, the title, link, fee and delivery time are left out. */
 export async function readFeedRows(db, productIds, { pricesOnly } = {}) {
+  if (productIds.length === 0) return [];
   const rows = await vettedRows(db, productIds, pricesOnly ? PRICE_COLUMNS : OFFER_COLUMNS);
   return rows.map((row) => ({
     productId: row.product_id,

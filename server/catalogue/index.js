@@ -9,7 +9,7 @@ import { openMirror } from './mirror.js';
 import { createSearchIndex } from './search/index.js';
 import { entriesCompare } from './verdicts.js';
 
-const MAX_OTHER_PACKS = 20;
+const MAX_RELATED = 20;
 
 const amountOf = (product) => product.quantity?.amount ?? Number.MAX_SAFE_INTEGER;
 
@@ -31,7 +31,18 @@ export async function openCatalogue({ db }) {
       reworded: index.reword,
     },
   });
-  const { shelf } = mirror;
+  const { shelf, decisions } = mirror;
+
+  /** The other products on which the matcher gives this verdict. */
+  function related(product, verdict) {
+    const entry = shelf.find(product.id);
+    if (!entry) return [];
+    return shelf
+      .candidates(matchKeys(shelf.partsOf(entry), entry.source))
+      .filter((other) => other !== entry && entriesCompare(shelf, entry, other) === verdict)
+      .slice(0, MAX_RELATED)
+      .map((other) => other.product);
+  }
 
   return {
     ...createLiveMatching(mirror),
@@ -56,15 +67,19 @@ export async function openCatalogue({ db }) {
       return named && { name: describeListing(named).name };
     },
 
-    otherPacks(product) {
+    otherPacks: (product) =>
+      related(product, 'other_pack').sort((a, b) => amountOf(a) - amountOf(b)),
+
+    /** The stores whose feeds have a row that may be this product, or may not. */
+    async unsureStores(product) {
       const entry = shelf.find(product.id);
-      if (!entry) return [];
-      return shelf
-        .candidates(matchKeys(shelf.partsOf(entry), entry.source))
-        .filter((other) => other !== entry && entriesCompare(shelf, entry, other) === 'other_pack')
-        .slice(0, MAX_OTHER_PACKS)
-        .map((other) => other.product)
-        .sort((a, b) => amountOf(a) - amountOf(b));
+      const ids = related(product, 'unsure').map(({ id }) => id);
+      const rows = await readFeedRows(db, ids, { pricesOnly: true });
+      const isRuledOut = ({ storeId, listingId }) => {
+        const { linked, unlinked } = decisions.about(storeId, { id: listingId });
+        return linked || unlinked.has(entry);
+      };
+      return new Set(rows.filter((row) => !isRuledOut(row)).map((row) => row.storeId));
     },
 
     feedRows: (productIds, options) => readFeedRows(db, productIds, options),

@@ -12,6 +12,19 @@ function countdown(ms) {
   return { ending, cancel: () => clearTimeout(timer) };
 }
 
+/** A feed that lacks the product, but has a row that may be it, has not said that it is unlisted. */
+async function markUnsureFeeds(slots, product, catalogue) {
+  const lacking = slots.filter(
+    ({ finding }) => !finding.store.connected && finding.status === 'not_listed',
+  );
+  if (lacking.length === 0) return;
+  const unsure = await catalogue.unsureStores(product);
+  for (const slot of lacking) {
+    const { store } = slot.finding;
+    if (unsure.has(store.id)) slot.finding = { store, status: 'unconfirmed' };
+  }
+}
+
 /**
  * One comparison: what is stored is reported at once, every other store is asked at the same time
  * and reported as it answers, and one that misses the deadline is reported with its fallback while
@@ -25,6 +38,7 @@ export async function runComparison(product, place, { mayAsk, onResult }, parts)
     await lull();
     const view = await stored.view(place);
     const [slots] = await stored.recall([product], view);
+    await markUnsureFeeds(slots, product, catalogue);
     const vet = (slot) => {
       const findings = slots.map(({ finding }) => finding);
       return vetted(slot.finding, findings, product, catalogue);

@@ -95,6 +95,20 @@ test("a feed's implausible price is unconfirmed, and no list shows it", async (t
   assert.equal(items[0].lowestPrice, 31);
 });
 
+test("a feed's unsure match is unconfirmed until the operator rules it out", async (t) => {
+  const server = await serverWithFeed(t, [
+    'store,id,title,price',
+    'apollo,a1,Dolo 650 Tablet,30',
+    'netmeds,n1,Dolo 500 Tablet 15s,15',
+  ]);
+  const statuses = async () => (await server.compare(DOLO, '560001')).statuses;
+  const { apollo, netmeds } = await statuses();
+  assert.deepEqual([apollo, netmeds], ['unconfirmed', 'not_listed']);
+
+  await runCli(['unlink', 'apollo', 'a1', DOLO], { env: databaseEnv(server.database) });
+  await eventually(async () => (await statuses()).apollo === 'not_listed');
+});
+
 test("links stay on the store's own hosts, with the operator's tag and fee", async (t) => {
   const env = { APOLLO_AFFILIATE_QUERY: 'ref=ours', APOLLO_DELIVERY_FEE: '49' };
   const lines = [
