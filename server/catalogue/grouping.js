@@ -106,7 +106,8 @@ export function createGrouping({ shelf, decisions }) {
   }
 
   function join(entry, listing, parts) {
-    learnWords(entry, [containerOf(parts) ?? '', listing.title]);
+    const container = containerOf(parts);
+    learnWords(entry, container ? [container, listing.title] : [listing.title]);
     const known = members.get(entry) ?? [];
     if (countNewDetails(parts, [shelf.partsOf(entry), ...known]) > 0) {
       members.set(entry, [...known, parts]);

@@ -36,8 +36,8 @@ export function compareWithEntry(shelf, parts, entry, sharedCodes = [], members 
 
 /** How many of a listing's details none of `others` states. */
 export function countNewDetails(parts, others) {
-  const known = others.flatMap(detailsOf);
-  return detailsOf(parts).filter((detail) => !known.includes(detail)).length;
+  const known = others.map(detailsOf);
+  return detailsOf(parts).filter((detail) => !known.some((list) => list.includes(detail))).length;
 }
 
 /** How many details only one of two listings states. */

@@ -1,6 +1,6 @@
 import { amountOf } from './amountOf.js';
 import { readDescriptive, readLabelled } from './otherNumbers.js';
-import { isBreak, isEdge, isNumber } from './tokens.js';
+import { isBreak, isEdge, isNumber, isPlural } from './tokens.js';
 import * as units from './vocabulary/units.js';
 
 const BEFORE_A_BOAST = new Set(['to', 'up-to', 'standardized', 'removes', 'kills']);
@@ -16,7 +16,7 @@ function hasSuffix(tokens, at) {
   const [letters, form] = [tokens[at + 1], tokens[at + 2]];
   if (!form || !units.ALSO_SUFFIXES.has(letters.text)) return false;
   if (letters.glued && (letters.text === 'g' || letters.text === 'k')) return false;
-  if (form.term.group === 'dose') return form.term.word !== 'bar' && !form.isPlural;
+  if (form.term.group === 'dose') return form.term.word !== 'bar' && !isPlural(form);
   return /^(syrup|suspension)$/.test(form.term.word) && tokens[at].value > 5;
 }
 

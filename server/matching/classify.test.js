@@ -46,7 +46,11 @@ test('groceries, devices, make-up and habit-forming drugs are out of scope', () 
       'Nexito Plus Tablet',
     ],
     grocery: ['Acme Basmati Rice 5 kg', 'Acme Honey 500 g', 'Acme Stevia Sweetener 100 Tablets'],
-    device: ['Acme Digital Thermometer', 'Acme Glucometer with 25 Test Strips'],
+    device: [
+      'Acme Digital Thermometer',
+      'Acme Glucometer with 25 Test Strips',
+      'Acme Blood Glucose Meter',
+    ],
     cosmetic: ['Acme Matte Lipstick', 'Acme Onion Shampoo 200 ml'],
     household: ['Acme Floor Cleaner Liquid 1 L'],
     'seven categories': ['Acme Notebook'],

@@ -29,6 +29,7 @@ function isAnchored(shared, alone) {
  * `missing` is, for each listing, the words of its name that the other lacks.
  */
 export function compareClaims(a, b, missing, shared) {
+  if (missing.every((terms) => terms.length === 0)) return null;
   const isMedicine = a.isMedicine && b.isMedicine && !shared.some(isStrong);
   const isStrict = isMedicine && !(a.isForSkin && b.isForSkin);
   // Beside the other's own word, even a purpose may be a whole name: "Energy" and "Sleep" tablets.

@@ -6,6 +6,7 @@ import { DESCRIPTORS } from './vocabulary/ingredients.js';
 import { GRADES } from './vocabulary/variants.js';
 
 export function compareLabels(a, b, shared) {
+  if (a.labels.length + a.asides.length + b.labels.length + b.asides.length === 0) return null;
   const unmatched = (terms, other) => terms.filter((term) => !other.words.includes(term.word));
   const [ours, theirs] = [unmatched(a.labels, b), unmatched(b.labels, a)];
   const isTelling = (term) => isNaming(term) || (a.isForSkin && b.isForSkin);

@@ -10,13 +10,10 @@ export const containerOf = ({ traits }) => traits.find(({ group }) => group === 
  */
 export function detailsOf(parts) {
   const { traits, figures, form, spf } = parts;
-  return [
-    ...[...traits, ...audiencesOf(parts)].map(({ word }) => word),
-    ...[...figures.named, ...figures.told].map(({ value }) => value),
-    ...form.textures,
-    form.dose,
-    spf,
-  ].filter(Boolean);
+  const details = [form.dose, spf, ...form.textures].filter(Boolean);
+  for (const { word } of traits.concat(audiencesOf(parts))) details.push(word);
+  for (const { value } of figures.named.concat(figures.told)) details.push(value);
+  return details;
 }
 
 /** Whether two listings cannot be offers of one product, whatever that product leaves unsaid. */

@@ -20,18 +20,14 @@ const isFood = ({ term, amount }) =>
   term.word === 'gainer' ||
   term.word === 'powder' ||
   amount?.type === 'servings';
+const isCosmetic = ({ term }) => term.group === 'use' || /^(face|body)$/.test(term.word);
 
 /** The cream of "Banana Cream" is no form where the listing is of a food. */
 export function readCreamAsTaste(tokens) {
   const cream = tokens.find(
     ({ term }, at) => term.word === 'cream' && at > 0 && isTaste(tokens[at - 1].term),
   );
-  if (
-    cream &&
-    tokens.some(isFood) &&
-    !tokens.some(({ term }) => term.group === 'use' || term.word === 'face' || term.word === 'body')
-  )
-    cream.term = CREAMY_TASTE;
+  if (cream && tokens.some(isFood) && !tokens.some(isCosmetic)) cream.term = CREAMY_TASTE;
 }
 
 /** Whether the listing is of something put on the skin, where "orange" is no flavour. */

@@ -19,7 +19,10 @@ const weightOf = remember((word) => {
   return sum;
 });
 
-const total = (words) => [...new Set(words)].reduce((sum, word) => sum + weightOf(word), 0);
+/** The weight of the different words, as a 32-bit integer, which is quick to turn into text. */
+const total = (words) =>
+  words.reduce((sum, word, at) => (words.indexOf(word) < at ? sum : (sum + weightOf(word)) | 0), 0);
+
 const wordsOf = (terms) => terms.map(({ word }) => (word === 'fish-oil' ? 'omega3' : word));
 const isOwn = (term) =>
   term.kind === 'coined' || (term.kind === 'variant' && term.word.length <= 2);
@@ -64,7 +67,7 @@ export function blockingKeys(parts) {
   for (const reading of parts.unprefixed ? [parts, parts.unprefixed] : [parts]) {
     const figures = figuresOf(reading);
     for (const sum of namesOf(reading)) {
-      for (const figure of figures) keys.add(`${sum.toString(36)}:${figure}`);
+      for (const figure of figures) keys.add(`${sum}:${figure}`);
     }
   }
   return [...keys];

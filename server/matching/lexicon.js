@@ -4,6 +4,7 @@ import { CLAIMS } from './vocabulary/claims.js';
 import * as forms from './vocabulary/forms.js';
 import { FLAVOURS, INGREDIENTS, TASTES } from './vocabulary/ingredients.js';
 import { entriesOf } from './vocabulary/list.js';
+import { SPELT_NUMBERS } from './vocabulary/units.js';
 import * as variants from './vocabulary/variants.js';
 import { CONNECTORS, FILLERS } from './vocabulary/wording.js';
 
@@ -92,10 +93,17 @@ function unlistedTerm(text) {
   return singular || HERBS.get(folded) || termOf(folded, 'coined');
 }
 
-/** A lower-case word's term, and the phrases that it may begin. An unlisted word is `coined`. */
+/**
+ * A lower-case word's term, the phrases that it may begin and the number that it may spell. An
+ * unlisted word is `coined`.
+ */
 export const lookUp = remember((text) => {
   const node = WORDS.get(text);
-  return { term: node?.term ?? unlistedTerm(text), next: node?.next ?? null };
+  return {
+    term: node?.term ?? unlistedTerm(text),
+    next: node?.next ?? null,
+    number: SPELT_NUMBERS.get(text) ?? 0,
+  };
 });
 
 /** The longest phrase that starts with `node` at `tokens[from]`: its term and its last index. */

@@ -1,6 +1,15 @@
 import { demote, readAmounts } from './amounts.js';
 import { remember } from './remember.js';
-import { cleanText, isBreak, isEdge, isNumber, isWord, joinPhrases, split } from './tokens.js';
+import {
+  cleanText,
+  isBreak,
+  isEdge,
+  isNumber,
+  isPlural,
+  isWord,
+  joinPhrases,
+  split,
+} from './tokens.js';
 import { MEASURES } from './vocabulary/units.js';
 
 const LARGEST_LIKELY_COUNT = 240;
@@ -85,7 +94,7 @@ export const readPackField = remember((text) => {
 /** Whether "40 Tablet" in a title is the pack, and not the strength as in "Telma 40 Tablet". */
 function isPackCount(amount, amounts, tokens, field) {
   const before = tokens[amount.from - 1];
-  const { isPlural } = tokens[amount.to];
+  const isMany = isPlural(tokens[amount.to]);
   const isSetOff = before && (!isWord(before) || before.amount || before.term.kind === 'form');
   if (before?.text === '/') return false;
   const isLater = (other) => other.firm || other.from > amount.from;
@@ -97,12 +106,12 @@ function isPackCount(amount, amounts, tokens, field) {
   ];
   if (stated.length > 0) {
     const isRepeated = stated.includes(amount.value);
-    return isPlural ? isSetOff || isRepeated : isSetOff && isRepeated;
+    return isMany ? isSetOff || isRepeated : isSetOff && isRepeated;
   }
   if (isSetOff) return true;
   const isLikely = amount.value <= LARGEST_LIKELY_COUNT;
   const followsName = before && before.term.group !== 'line';
-  return isPlural ? isLikely || followsName : isLikely && followsName && amount.value % 10 === 0;
+  return isMany ? isLikely || followsName : isLikely && followsName && amount.value % 10 === 0;
 }
 
 /** The first number of "Telma 40 CT, 15 Tablets" only looks like a count. */
@@ -129,7 +138,7 @@ function settle(amounts, tokens, field) {
     const before = tokens[amount.from - 1];
     const followsDose =
       (before === dose || (isBreak(before) && tokens[amount.from - 2] === dose)) &&
-      (dose.isPlural || dose !== tokens[0]);
+      (isPlural(dose) || dose !== tokens[0]);
     const unit = tokens[amount.to];
     const isLetters = /^(l|lb|oz)$/.test(unit.text) || (unit.text === 'g' && !unit.glued);
     if (amount.type === 'measure' && isLetters && unit.start < dose.start && counted) {

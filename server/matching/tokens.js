@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities';
 import { longestPhrase, lookUp, termOf } from './lexicon.js';
 import { misspelt } from './typos.js';
-import { SPELT_NUMBERS, STRENGTH_UNITS } from './vocabulary/units.js';
+import { STRENGTH_UNITS } from './vocabulary/units.js';
 
 const MAX_TEXT_LENGTH = 500;
 
@@ -42,18 +42,19 @@ function isShortWordInCapitals(text, at) {
 }
 
 /** "Pack of Two", "Buy One Get One" and "Twin Pack". */
-const isSpeltNumber = (piece, previous, text, end) =>
-  (BEFORE_NUMBERS.has(previous?.text) || text.startsWith(' pack', end)) && SPELT_NUMBERS.has(piece);
+const isSpeltNumber = (previous, text, end) =>
+  BEFORE_NUMBERS.has(previous?.text) || text.startsWith(' pack', end);
 
+/** `spelling` is the last word as written, and `node` its place among the vocabulary's phrases. */
 function tokenOf(text, term, start, end, glued) {
-  const isPlural = text.endsWith('s');
   return {
     text,
+    spelling: text,
     term,
+    node: null,
     start,
     end,
     glued,
-    isPlural,
     isCapitals: false,
     value: 0,
     amount: null,
@@ -83,14 +84,15 @@ export function split(text) {
     } else if ((first >= '0' && first <= '9') || first === '.') {
       token.term = NUMBER;
       token.value = Number(piece.replaceAll(',', ''));
-    } else if (isSpeltNumber(piece, previous, lower, PIECE.lastIndex)) {
-      token.term = NUMBER;
-      token.value = SPELT_NUMBERS.get(piece);
     } else if (SIGNS.has(piece)) {
       token.term = SIGN;
     } else if (piece === '&' || (first >= 'a' && !'{|}'.includes(first))) {
       token.text = piece === '&' ? 'and' : piece.includes("'") ? piece.replace("'", '') : piece;
-      token.term = lookUp(token.text).term;
+      token.node = lookUp(token.text);
+      token.term = token.node.term;
+      if (token.node.number && isSpeltNumber(previous, lower, token.end)) {
+        Object.assign(token, { term: NUMBER, node: null, value: token.node.number });
+      }
       token.isCapitals = piece.length === 2 && isShortWordInCapitals(text, match.index);
     }
     tokens.push(token);
@@ -104,14 +106,14 @@ export function joinPhrases(tokens, from = 0) {
   const joined = [];
   for (let index = from; index < tokens.length; index++) {
     const token = tokens[index];
-    const node = isWord(token) ? lookUp(token.text) : null;
+    const { node } = token;
     const phrase = node?.next && longestPhrase(node, tokens, index);
     // The 5 of "Rabicip-B 5 mg" is a strength, not part of vitamin B5.
     if (phrase && phrase.last > index && !STRENGTH_UNITS.has(tokens[phrase.last + 1]?.text)) {
       token.term = phrase.term;
       token.text = phrase.term.word;
       token.end = tokens[phrase.last].end;
-      token.isPlural = tokens[phrase.last].isPlural;
+      token.spelling = tokens[phrase.last].spelling;
       index = phrase.last;
     } else if (token.term.kind === 'coined') {
       token.term = misspelt(token.text) ?? token.term;
@@ -122,6 +124,7 @@ export function joinPhrases(tokens, from = 0) {
 }
 
 export const isWord = (token) => token.term.word !== '';
+export const isPlural = (token) => token.spelling.endsWith('s');
 export const isNumber = (token) => token?.term === NUMBER;
 export const isBreak = (token) => token?.term.kind === 'break';
 

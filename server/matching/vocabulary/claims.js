@@ -84,6 +84,7 @@ export const CLAIMS = `
   haemoglobin=hemoglobin platelet worm deworming hemorrhoid=haemorrhoid fissure gout rheumatism
   rheumatic spondylitis insomnia vertigo tension depression hca withanolide curcuminoid saponin
   fulvic bean
+  blood-glucose glucose-meter glucose-strip=glucose-strips cold-gel-pack
 `;
 
 /** Claims that say only what the whole brand is for, so that they tell no two lines apart. */

@@ -31,6 +31,7 @@ export const DEVICES = `
   first-aid-kit first-aid-box tape hot-and-cold-pack ice-bag lumbar knee-support
   ankle-support
   orthopaedic orthopedic wrist-support elbow-support
+  glucose-strip cold-gel-pack
 `;
 
 export const COSMETICS = `
