@@ -24,12 +24,19 @@ function followsFromStrength(term, a, b) {
   return GRADES.has(term.word) || (term === drugOf(a) && !b.name.some(isStrong));
 }
 
+const mayNameFlavour = ({ name, labels, asides, words }) =>
+  !words.includes('unflavoured') &&
+  (name.some(isTaste) ||
+    [...labels, ...asides].some((term) => isTaste(term) || term.kind === 'coined'));
+
 /** Whether a word is what a shopper assumes of a product with the `shared` name. */
 function goesWithoutSaying({ word }, a, b, shared) {
   const hasOwnName = a.isTradeName || shared.some(isOwnName);
   if (word === 'women') return a.isForSkin && b.isForSkin && shared.some(isStrong);
   if (word === 'hair') return hasOwnName && isHairForm(a) && isHairForm(b);
-  if (word === 'unflavoured') return shared.some((term) => PLAIN.has(term.word));
+  if (word === 'unflavoured') {
+    return shared.some((term) => PLAIN.has(term.word)) && ![a, b].some(mayNameFlavour);
+  }
   return hasOwnName && DESCRIPTORS.has(word);
 }
 

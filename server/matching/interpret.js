@@ -2,6 +2,7 @@ import { termOf } from './lexicon.js';
 import { SENSES } from './senses.js';
 import { isEdge, isNumber, isWord } from './tokens.js';
 import { PURPOSES } from './vocabulary/claims.js';
+import { FLAVOUR_ENDINGS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { INTENSIFIERS } from './vocabulary/variants.js';
 import { ENGLISH_ENDING, LINKS, NEVER_SUFFIXES, RANGE_WORDS } from './vocabulary/wording.js';
@@ -52,6 +53,9 @@ const isListedVitamin = (tokens, at) =>
 const intensifiesClaim = ({ term }, next) =>
   INTENSIFIERS.has(term.word) && next?.term.kind === 'claim' && !PURPOSES.has(next.term.word);
 
+const namesFlavour = ({ term }, next) =>
+  FLAVOUR_ENDINGS.has(next?.text) && (/coined|claim/.test(term.kind) || term.group === 'taste');
+
 /** The term that a token's neighbours show it to have, or a falsy value if it keeps its own. */
 function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
   const token = tokens[at];
@@ -61,6 +65,7 @@ function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
   if (text === '+') return isPlus(before, token, after) && PLUS;
   if (!isWord(token)) return null;
   if (before?.text === 'non') return termOf(`non-${term.word}`, 'claim');
+  if (!isForSkin && namesFlavour(token, after)) return termOf(term.word, 'ingredient', 'flavour');
   const sense =
     !token.amount && SENSES.get(term.word)?.({ token, before, after, tokens, isForSkin });
   if (sense) return sense;

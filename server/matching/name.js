@@ -72,15 +72,19 @@ function endOfName(tokens) {
 }
 
 /** A short clause that may pick a variant ("Mint Flavour", "Stage 2", "Double Action"). */
-function isLabel(tokens) {
+function isLabel(tokens, isForSkin) {
   const words = tokens.filter(isMeaningful);
   if (words.length === 0) return tokens.some((token) => isFigure(token));
   if (words.length > LONGEST_LABEL || tokens.some(({ amount }) => amount?.type === 'noise')) {
     return false;
   }
   if (words.length === 1 || words.every(({ term }) => term.kind !== 'claim')) return true;
-  return words.some(
-    ({ term }) => term.group === 'flavour' || (words.length === 2 && term.group === 'line'),
+  const namesTaste = !isForSkin && words.length < LONGEST_LABEL && isTaste(words.at(-1).term);
+  return (
+    namesTaste ||
+    words.some(
+      ({ term }) => term.group === 'flavour' || (words.length === 2 && term.group === 'line'),
+    )
   );
 }
 
@@ -96,7 +100,7 @@ function isAlwaysNamed({ lead, tokens }, at, isForSkin) {
 
 function placeLater(clause, isFirst, isForSkin) {
   const { lead, isListed, tokens } = clause;
-  const isShort = isLabel(tokens);
+  const isShort = isLabel(tokens, isForSkin);
   const label = isShort && !lead;
   const isPure = label && !tokens.some(({ term }) => isStrong(term) || term.kind === 'claim');
   const isBrief = isShort || tokens.filter(isMeaningful).length <= 2;

@@ -91,6 +91,8 @@ export const OTHER_PACK = [
 ];
 
 export const DIFFERENT = [
+  ['Nutrivia Creatine Unflavoured, 100 g', 'Nutrivia Creatine (Citrus Blast), 100 g'],
+  ['Nutrivia BCAA 250 g (Fruit Splash)', 'Nutrivia BCAA 250 g (Tropical Twist)'],
   [
     'Sun Lotion - For All Skin Types, Morning Nectar ¦ Dermia ¦ 50 ml',
     'Sun Lotion - For All Skin Types, Aloe Vera ¦ Dermia ¦ 50 ml',
@@ -147,6 +149,11 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  ['Nutrivia Whey 1 kg', 'Nutrivia Whey 1 kg (Rich Coffee)'],
+  [
+    'Nutrivia Creatine Unflavoured 100 g',
+    'Nutrivia Creatine | Lab Tested | 100 g, Refreshing Lemon',
+  ],
   ["Gemcal-D3 Tablet 15's", "Gemcal Tablet 15's"],
   ["Limcee Zinc Tablet 15's", "Limcee Tablet 15's"],
   ['Dermia Men Face Wash, Deep Clean, 100 g', 'Dermia Men Face Wash for Oil Control, 100 g'],

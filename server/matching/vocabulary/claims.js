@@ -73,7 +73,7 @@ export const CLAIMS = `
   discoloration=discolouration dehydrated concentrated filtered undiluted unadulterated unbleached
   handmade handcrafted homemade sun-dried farm bioactive bioavailability
   fermented=biofermented=bio-fermented ultra-filtered microfiltered instantized=instantised
-  undenatured grass-fed athlete athletic bodybuilding=body-building exercise training delight burst
+  undenatured grass-fed athlete athletic bodybuilding=body-building exercise training delight fusion frost crush swirl burst
   blast twist splash gourmet lemony odourless=odorless burpless=burp-free extremely artificial
   delicate distilled steam-distilled sign stable pigmented enhanced comfort shiny frizzy clogged
   toned refreshed stressed chronic reduced increased decrease fungal highest mental osteoporosis

@@ -89,7 +89,11 @@ export const TASTES = `
   pomegranate=anar papaya kiwi melon citrus rose jeera imli saunf paan masala jaggery=gur
   green-tea ice-cream=icecream butter beetroot
   peanut-butter=peanutbutter almond-butter
+  tropical
 `;
+
+/** Whatever stands before one of these is a flavour: "Citrus Blast", "Tropical Twist". */
+export const FLAVOUR_ENDINGS = setOf('blast burst delight twist splash fusion frost crush swirl');
 
 /** Besides Ayurvedic herbs, what a brand nearly always sells in one strength. */
 export const SOLD_IN_ONE_STRENGTH = `
