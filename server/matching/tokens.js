@@ -56,7 +56,7 @@ function tokenOf(text, term, start, end, glued) {
     end,
     glued,
     isCapitals: false,
-    value: 0,
+    value: null,
     amount: null,
     place: '',
   };
@@ -91,7 +91,8 @@ export function split(text) {
       token.node = lookUp(token.text);
       token.term = token.node.term;
       if (token.node.number && isSpeltNumber(previous, lower, token.end)) {
-        Object.assign(token, { term: NUMBER, node: null, value: token.node.number });
+        token.term = NUMBER;
+        token.value = token.node.number;
       }
       token.isCapitals = piece.length === 2 && isShortWordInCapitals(text, match.index);
     }
@@ -107,7 +108,7 @@ export function joinPhrases(tokens, from = 0) {
   for (let index = from; index < tokens.length; index++) {
     const token = tokens[index];
     const { node } = token;
-    const phrase = node?.next && longestPhrase(node, tokens, index);
+    const phrase = isWord(token) && node.next && longestPhrase(node, tokens, index);
     // The 5 of "Rabicip-B 5 mg" is a strength, not part of vitamin B5.
     if (phrase && phrase.last > index && !STRENGTH_UNITS.has(tokens[phrase.last + 1]?.text)) {
       token.term = phrase.term;
