@@ -1,5 +1,6 @@
 import { compareNames } from './compareNames.js';
 import { compareAudiences, compareTraits } from './compareTraits.js';
+import { compareWording } from './compareWording.js';
 import { conflict, doubt, versus } from './findings.js';
 import { compareForms, describeForm } from './form.js';
 import { comparePacks } from './pack.js';
@@ -100,7 +101,8 @@ export function compareListings(first, second) {
   const found = findings(a, b);
   const veto = found.find(({ level }) => level === 'conflict');
   if (veto) return result('different', veto.reason);
-  if (found.length > 0 && !sharesBarcode) return result('unsure', found[0].reason);
+  const doubted = !sharesBarcode && (found[0] ?? compareWording(a, b));
+  if (doubted) return result('unsure', doubted.reason);
 
   const packs = packsOf(a, b);
   if (packs === 'same') {

@@ -8,10 +8,13 @@ const isBare = ({ name, labels, asides }) => name.length + labels.length + aside
 function saysOnlyItsPurpose(a, b, missing, shared) {
   if (a.isRange || !(shared.length > 0 || isBare(a) || isBare(b))) return false;
   const added = missing.flat().map(({ word }) => word);
-  const { words } = missing[0].length > 0 ? a : b;
+  const { words, form } = missing[0].length > 0 ? a : b;
+  const isPill = form.dose === 'tablet' || form.dose === 'capsule';
+  const isLoneSymptom =
+    isPill && claims.INDICATIONS.has(added[0]) && !claims.DRUG_KINDS.has(added[0]);
   return (
     added.every((word) => claims.INDICATIONS.has(word) || claims.PARTS_OF_INDICATIONS.has(word)) &&
-    (added.length > 1 || words.some((word) => claims.INDICATIONS.has(word)))
+    (added.length > 1 || (!isLoneSymptom && words.some((word) => claims.INDICATIONS.has(word))))
   );
 }
 

@@ -23,7 +23,8 @@ export function compareLabels(a, b, shared) {
   }
   // After a name of its own or a herb, a nutrient or a use in brackets only explains that name.
   const isHerb = shared.some(({ group }) => group === 'ayurveda');
-  const hasOwnName = isHerb || shared.some(({ kind }) => kind === 'coined');
+  const isTradeName = !a.isRange && a.name.length + b.name.length === 0 && shareStrength(a, b);
+  const hasOwnName = isHerb || isTradeName || shared.some(({ kind }) => kind === 'coined');
   const explains = ({ kind, group, word }) =>
     DESCRIPTORS.has(word) ||
     (isHerb && word === 'diabetic') ||

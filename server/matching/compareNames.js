@@ -10,8 +10,9 @@ import { GRADES } from './vocabulary/variants.js';
 
 const PLAIN = setOf(PLAIN_BY_DEFAULT);
 
-const isHairForm = ({ form, traits }) =>
-  (form.textures.includes('oil') || form.uses.includes('shampoo')) &&
+/** A baby's oil is for its body unless it says otherwise. */
+const isHairForm = ({ form, traits, words }) =>
+  ((form.textures.includes('oil') && !words.includes('baby')) || form.uses.includes('shampoo')) &&
   !traits.some(({ group }) => group === 'site');
 
 /**

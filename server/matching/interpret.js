@@ -2,6 +2,7 @@ import { termOf } from './lexicon.js';
 import { SENSES } from './senses.js';
 import { isEdge, isNumber, isWord } from './tokens.js';
 import { PURPOSES } from './vocabulary/claims.js';
+import { FORMS_IN_DOSES, MEDICINE_FORMS } from './vocabulary/forms.js';
 import { FLAVOUR_ENDINGS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { INTENSIFIERS } from './vocabulary/variants.js';
@@ -15,6 +16,7 @@ const VITAMINS = new Map(
 const IN_CAPITALS = setOf('ip bp');
 const LIST_MARKS = setOf(', and +');
 const LONGEST_SUFFIX = 3;
+const LONGEST_FORM_AS_SUFFIX = 4;
 
 /** "Forte+ Tablet" has a Plus, while "Aloe + Amla" and "SPF 50+" have none. */
 function isPlus(before, sign, after) {
@@ -41,6 +43,17 @@ function isSuffix(before, token, after) {
     return /bare|strength/.test(before.amount.type) && !(LINKS.has(text) && isNumber(after));
   }
   return /coined|variant/.test(before.term.kind);
+}
+
+/** The "Tel" of "Eslo Tel 2.5 mg Tablet" is no oil: a short second form is a medicine's suffix. */
+function isFormAsSuffix(before, { text, term, amount }, tokens) {
+  if (amount || text.length > LONGEST_FORM_AS_SUFFIX || FORMS_IN_DOSES.has(text)) return false;
+  return (
+    /texture|use/.test(term.group) &&
+    !MEDICINE_FORMS.has(term.word) &&
+    before?.term.kind !== 'ingredient' &&
+    tokens.some((other) => MEDICINE_FORMS.has(other.term.word) && other.term.word !== 'drops')
+  );
 }
 
 /** The E of "Vitamin C & E". */
@@ -73,6 +86,8 @@ function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
     const isRating = text === 'pa' && (hasSpf || after?.text === '+');
     return !isRating && isSuffix(before, token, after) && termOf(text, 'variant', 'line');
   }
+  if (term.kind === 'form')
+    return isFormAsSuffix(before, token, tokens) && termOf(text, 'variant', 'line');
   if (term.kind === 'coined') {
     const isEnglish = text.length > 6 && ENGLISH_ENDING.test(text);
     // "Salon Series" names a shelf of products, which stores mention or not.

@@ -2,6 +2,7 @@ import { normaliseBarcode } from '../../rules/barcode.js';
 import { readAmounts } from './amounts.js';
 import { FORMULAS, leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
 import { readBundle } from './bundle.js';
+import { wordingOf } from './compareWording.js';
 import { isForSkin, readCreamAsTaste, readForm } from './form.js';
 import { isActive, placeWords } from './name.js';
 import { readPack, readPackField } from './pack.js';
@@ -73,6 +74,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed, hide
     traits: sorted.traits,
     told: sorted.told,
     words: sorted.words,
+    wording: wordingOf(tokens, brand),
     figures,
     per: valueOf('per') || Number(amounts.some(isPerMillilitre)),
     spf: spf?.value ?? 0,

@@ -1,5 +1,12 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ["Zorvex 1000mg Tablet 10'S", 'Zorvex 1000 - Vitamin C - Tablets For Skin - 10 Tabs'],
+  ["Zorvex 300mg Softgel 15'S", 'Zorvex 300 Health Supplement (1x15 Softgels)'],
+  ["Zorvex Antacid Tablet 15's", "Zorvex Tablet 15's"],
+  [
+    'Nutrivia Calcium + D3 With Mag & Zinc, 60 Tablets',
+    'Nutrivia Calcium + D3, 60 Tabs | With Magnesium & Zinc',
+  ],
   ["Dolo-650 Tablet 15's", 'Dolo 650 Tablet ¦ Micro Labs Ltd ¦ strip of 15 tablets'],
   ['Dolo 650mg Strip Of 15 Tablets', 'Dolo 650 Tablet ¦ Dolo ¦ 15 tablets'],
   ['DOLO650 TAB 15S', 'Dolo 650 Tablet ¦ Micro Labs ¦ 15 tablets'],
@@ -91,6 +98,9 @@ export const OTHER_PACK = [
 ];
 
 export const DIFFERENT = [
+  ["Zorvex Tel 2.5mg Tablet 15'S", 'Zorvex 2.5mg Strip Of 15 Tablets'],
+  ["Zorvex Kit Tablet 4's", "Zorvex Tablet 4's"],
+  ['Dermia Zorvex Baby Hair Oil 100 ml', 'Dermia Zorvex Baby Oil 100 ml'],
   ['Nutrivia Creatine Unflavoured, 100 g', 'Nutrivia Creatine (Citrus Blast), 100 g'],
   ['Nutrivia BCAA 250 g (Fruit Splash)', 'Nutrivia BCAA 250 g (Tropical Twist)'],
   [
@@ -149,6 +159,11 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  ["Zorvex Cough Tablet 10's", "Zorvex Tablet 10's"],
+  ['Dettol Liquid Handwash - Sensitive 200 ml', 'Dettol Liquid Handwash - Original 200 ml'],
+  ['Dettol Skincare Liquid Hand Wash 200 ml', 'Dettol Original Liquid Handwash 200 ml'],
+  ['Vedika Zorvex Anti Dandruff Shampoo 200 ml', 'Vedika Zorvex Natural Shampoo 200 ml'],
+  ['Nutrivia Zorvex Bar With Cranberries 40 g', 'Nutrivia Zorvex Bar With Almonds 40 g'],
   ['Nutrivia Whey 1 kg', 'Nutrivia Whey 1 kg (Rich Coffee)'],
   [
     'Nutrivia Creatine Unflavoured 100 g',

@@ -104,6 +104,12 @@ export const INDICATIONS = setOf(`
   fissure arthritis lactation haemoglobin anaemia ulcer hyperacidity diarrhoea nausea colic
 `);
 
+/** Of those, the kinds of drug. A bare symptom may name another tablet, as in "Solvin Cough". */
+export const DRUG_KINDS = setOf(`
+  antifungal antiseptic antibacterial antacid laxative decongestant analgesic antigas antimicrobial
+  antiallergic antipyretic deworming medicated
+`);
+
 /** Parts of such a claim. One alone may name a line, as in "Flexa Joint". */
 export const PARTS_OF_INDICATIONS = setOf(`
   joint bone muscle back knee liver kidney stomach urinary throat chest care relief health support

@@ -21,7 +21,7 @@ export const USES = `
   hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
   sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream
-  soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar shampoo conditioner kit bleach primer
+  soap=bathing-soap=bath-soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar shampoo conditioner kit bleach primer
   sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste mist
 `;
 
@@ -47,6 +47,9 @@ export const IMPLIED_FORMS = setOf('tablet capsule powder granules paste liquid 
 
 /** Sold by the piece, these are inside a tablet or a capsule: "Fish Oil, 60 pcs". */
 export const FILLINGS = setOf('oil tonic');
+
+/** Short spellings that say what a capsule holds. */
+export const FORMS_IN_DOSES = setOf('oil gel');
 
 export const FLUIDS = setOf(`
   lotion oil syrup suspension expectorant drops solution liquid tonic juice spray roll-on liniment

@@ -24,6 +24,9 @@ export const PRAISE = `
 /** Line words that, on a cream or a wash, may only strengthen the claim that follows. */
 export const INTENSIFIERS = setOf('intense ultra extra super advance');
 
+/** Words that say nothing alone, but name the plain line where another title has its own word. */
+export const PLAIN_LINES = setOf('original natural pure herbal premium');
+
 /** Line words that say no more than the strength does. */
 export const GRADES = setOf('triple-strength extra-strength');
 

@@ -27,7 +27,8 @@ export const FILLERS = `
   size qty quantity approx value saver super-saver-pack super-saver family-pack value-pack buy
   online best price offer sale india indian mrp pa ip bp usp ww wv nf cfu
   flavour=flavor=flavoured=flavored=flav=flavours=flavors=fragrance=scent taste variant
-  supplement=supplements=supplementation dietary nutraceutical food product formula formulation oral
+  supplement=supplements=supplementation=health-supplement=health-supplements=nutritional-supplement=nutrition-supplement=wellness-supplement
+  biochemic=bio-chemic=biochemics dietary nutraceutical food product formula formulation oral
   topical anal rectal use medicine medicinal proprietary brand veg=vegetarian=veggie=vegetable=vegan
   gelatin=gelatine=soft-gelatin=soft-gelatine=hard-gelatin liquid-filled
   coated=film-coated=enteric-coated uncoated extract=extracts standardized=standardised
@@ -51,7 +52,7 @@ export const FILLERS = `
   mineral-oil-free gmo-free no-side-effects=no-side-effect no-white-cast ph-balanced vegan-friendly
   keto-friendly diabetic-friendly travel-friendly pack-may-vary color-may-vary=colour-may-vary
   pharmaceutical-grade food-grade therapeutic-grade solutions formulated specially which while when
-  more-than follow-up metered-dose dose disposable=dispo botle=bottel=btl cfc-free stage added other
+  more-than follow-up metered-dose dose disposable=dispo botle=bottel=btl stip=strp cfc-free stage added other
   color=colour properties technology usda rda highly well dropper scoop dosage hours=hour=hrs mk-7
 `;
 
@@ -63,6 +64,9 @@ export const BRAND_SUFFIXES = `
   company pharmaceuticals lifesciences cosmeceuticals nutritions ayurvedics aushadhalaya pvt ltd
   limited usa australia
 `;
+
+/** Those that some brands use for one line only. */
+export const LINE_SUFFIXES = setOf('skincare professional');
 
 /** An unlisted word with one of these endings is English, and so a claim and not a coined name. */
 export const ENGLISH_ENDING =
