@@ -95,7 +95,7 @@ function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
   }
   if (term.kind !== 'variant') return null;
   if (isForSkin && before && intensifiesClaim(token, after)) return termOf(term.word, 'claim');
-  if (text === 'i' && usesBars) return BAR;
+  if (text === 'i' && (usesBars || after?.text === 'pa')) return BAR;
   if (text === 'x' && before?.amount && after?.amount?.type === 'times') return BAR;
   return isListedVitamin(tokens, at) && VITAMINS.get(text);
 }

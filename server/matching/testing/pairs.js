@@ -1,5 +1,11 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ['Zorvex F 10% Topical Solution 100ml', 'Zorvex F 10% Soln 100ml'],
+  ["Zorvex Nicotine Transdermal 14 mg Patch 7's", 'Zorvex 14mg Patch ¦ ¦ packet of 7 patches'],
+  [
+    'Dermia Zorvex Gel Cream Spf-25 I Pa+++ 40 Gm',
+    'Zorvex Gel Cream PA+++ - SPF 25 ¦ Dermia ¦ 40 g',
+  ],
   ["Zorvex 1000mg Tablet 10'S", 'Zorvex 1000 - Vitamin C - Tablets For Skin - 10 Tabs'],
   ["Zorvex 300mg Softgel 15'S", 'Zorvex 300 Health Supplement (1x15 Softgels)'],
   ["Zorvex Antacid Tablet 15's", "Zorvex Tablet 15's"],

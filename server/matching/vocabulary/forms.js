@@ -5,10 +5,11 @@ export const DOSE_FORMS = `
   tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets
   capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=soflet=soflets=capsul=licaps
   gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille
-  injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection inhaler
+  injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection
+  inhaler=transhaler
   rotacap=rotacaps respicap respule suppository=suppositories pessary=pessaries
   patch=patches=plaster bar diskette gum=gums=chewing-gum=chewing-gums
-  oral-strip=oral-strips=thin-strips=oral-thin-strips
+  oral-strip=oral-strips=oral-thin-strip=thin-strips=oral-thin-strips
 `;
 
 /** Counted, but with another form inside. */
@@ -28,8 +29,8 @@ export const USES = `
 export const TEXTURES = `
   gel=jel cream=creme=crme=creams lotion ointment=oint balm=rub emulsion spray roll-on=rollon
   oil=tel=tail=taila=tailam=thailam=thaila powder=churna=churan=choorna=choornam=churnam=pwd
-  granules=granule syrup=syp=syr suspension=susp=dry-syrup expectorant drops=drop solution liquid
-  tonic juice=swaras paste=avaleha=avaleh=awaleha=awaleh jelly resin stick liniment dilution
+  granules=granule syrup=syp=syr suspension=susp=dry-syrup expectorant drops=drop solution=soln liquid
+  tonic juice=swaras paste=mouth-paste=avaleha=avaleh=awaleha=awaleh jelly resin stick liniment dilution
   tincture=mother-tincture paint talc=dusting-powder
 `;
 

@@ -9,7 +9,7 @@ export const LINE_WORDS = `
   intense=intensive matte=mattifying tinted foaming=foam waterproof micellar peel-off=peeloff=peel sheet
   tan=detan=de-tan unsweetened diabetic=diabetes keto lean mass slim power
   sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
-  dt=dispersible sr=sustained-release er=extended-release pr=prolonged-release
+  dt=dispersible=disintegrating sr=sustained-release er=extended-release pr=prolonged-release
   cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
   fragrance-free=unscented mix
 `;

@@ -29,7 +29,7 @@ export const FILLERS = `
   flavour=flavor=flavoured=flavored=flav=flavours=flavors=fragrance=scent taste variant
   supplement=supplements=supplementation=health-supplement=health-supplements=nutritional-supplement=nutrition-supplement=wellness-supplement
   biochemic=bio-chemic=biochemics dietary nutraceutical food product formula formulation oral
-  topical anal rectal use medicine medicinal proprietary brand veg=vegetarian=veggie=vegetable=vegan
+  orally topical transdermal anal rectal use medicine medicinal proprietary brand veg=vegetarian=veggie=vegetable=vegan
   gelatin=gelatine=soft-gelatin=soft-gelatine=hard-gelatin liquid-filled
   coated=film-coated=enteric-coated uncoated extract=extracts standardized=standardised
   natural=naturally pure herbal ayurvedic premium
