@@ -81,7 +81,7 @@ function takenCategory({ parts, text }, { named, told }, hinted, isSwallowed) {
 
 function categoryOf(reading, signs, hinted, isDrugShelf) {
   const { parts } = reading;
-  const { dose, textures } = parts.form;
+  const { dose, uses, textures } = parts.form;
   const isCosmetic = parts.isForSkin && signs.named.has('skincare');
   if (signs.told.has('homeopathy') && !isCosmetic) return 'medicines';
   if (parts.name.some(({ group }) => group === 'medicines')) return 'medicines';
@@ -91,7 +91,11 @@ function categoryOf(reading, signs, hinted, isDrugShelf) {
     Boolean(dose) ||
     (isFlavoured && textures.length === 0 && hinted !== 'skincare') ||
     textures.some((word) => SWALLOWED.has(word));
-  const mayBeApplied = parts.isForSkin || textures.includes('oil') || signs.named.has('skincare');
+  const mayBeApplied =
+    parts.isForSkin ||
+    uses.includes('mask') ||
+    textures.includes('oil') ||
+    signs.named.has('skincare');
   return (
     (!isSwallowed && mayBeApplied && appliedCategory(parts, signs, hinted)) ||
     takenCategory(reading, signs, hinted, isSwallowed)

@@ -12,12 +12,12 @@ export const CATEGORY_WORDS = {
   protein: `
     horlicks bournvita complan ensure pediasure protinex pentasure threptin glucerna prohance resource
     nutrition-drink health-drink nutritional-drink nutrition-powder nutritional-powder meal-replacement
-    shake peptamen
+    shake peptamen nutrition-bar energy-bar
     nitrotech nitro-tech isopure iso dymatize celevida
   `,
   fitness: `
     workout gym bodybuilding energy-drink energy-gel sports-drink glucon-d enerzal gatorade slimming
-    weight-loss weight-management keto amino afresh reload
+    weight-loss weight-management keto amino afresh reload thermo thermogenic
     mass muscleblaze muscletech optimum-nutrition bigmuscles isoleucine valine
   `,
   ayurveda: `
@@ -38,7 +38,7 @@ export const CATEGORY_WORDS = {
   `,
   skincare: `
     skin face facial moisturiser moisturizer moisturising moisturizing spf acne fairness lip body-butter
-    rose-water ubtan
+    rose-water ubtan under-eye undereye
   `,
 };
 

@@ -27,6 +27,7 @@ export const INGREDIENTS = {
     whey protein=proteins plant-protein=vegan-protein=plant-based-protein casein pea soy=soya albumen
   `,
   fitness: `
+    energy-gel=energy-gels
     gainer creatine bcaa=bcaa-2-:-1-:-1=branched-chain-amino-acids=branched-chain-amino-acid eaa=essential-amino-acids glutamine=l-glutamine arginine=l-arginine carnitine=l-carnitine=l-carnitine-l-tartrate=carnitine-l-tartrate citrulline=l-citrulline alanine=beta-alanine taurine=l-taurine leucine=l-leucine lysine=l-lysine hmb zma cla=conjugated-linoleic-acid
     pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
     nitric-oxide testosterone=testo tribulus=tribulus-terrestris garcinia=garcinia-cambogia green-coffee mct glucose dextrose
