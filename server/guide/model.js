@@ -5,6 +5,7 @@ import { array, object, string } from 'yup';
 const TIMEOUT_MS = 25_000;
 const MAX_REPLY_BYTES = 64 * 1024;
 const MAX_ENTRIES = 6;
+const MAX_LENGTH = { summary: 1500, name: 80, reason: 300, productName: 120 };
 
 const INSTRUCTIONS = `You give general information about nutrients to shoppers in India.
 You are not a doctor. Never diagnose or say what condition someone has or may have.
@@ -17,7 +18,9 @@ Answer in English with one JSON object and nothing else:
 {"summary": "at most 80 words", "nutrients": [{"name": "...", "reason": "one line"}], "productNames": ["a kind of supplement, such as Vitamin B12"]}
 Each list has at most 4 entries.`;
 
-const TEXT = { type: 'string' };
+// The model server is told the limits that a reply is held to, so that it can keep within them.
+const textOf = (maxLength) => ({ type: 'string', minLength: 1, maxLength });
+const listOf = (items) => ({ type: 'array', items, maxItems: MAX_ENTRIES });
 const record = (properties) => ({
   type: 'object',
   properties,
@@ -30,18 +33,22 @@ const RESPONSE_FORMAT = {
     name: 'guide_answer',
     strict: true,
     schema: record({
-      summary: TEXT,
-      nutrients: { type: 'array', items: record({ name: TEXT, reason: TEXT }) },
-      productNames: { type: 'array', items: TEXT },
+      summary: textOf(MAX_LENGTH.summary),
+      nutrients: listOf(
+        record({ name: textOf(MAX_LENGTH.name), reason: textOf(MAX_LENGTH.reason) }),
+      ),
+      productNames: listOf(textOf(MAX_LENGTH.productName)),
     }),
   },
 };
 
 const text = (maxLength) => string().required().max(maxLength).matches(/\S/);
 const answerSchema = object({
-  summary: text(1500),
-  nutrients: array(object({ name: text(80), reason: text(300) }).required()).required(),
-  productNames: array(text(120)).required(),
+  summary: text(MAX_LENGTH.summary),
+  nutrients: array(
+    object({ name: text(MAX_LENGTH.name), reason: text(MAX_LENGTH.reason) }).required(),
+  ).required(),
+  productNames: array(text(MAX_LENGTH.productName)).required(),
 }).required();
 
 /** `kind` is 'timeout', 'unreachable', 'refused' or 'unusable'. It never quotes question or reply. */

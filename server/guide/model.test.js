@@ -19,6 +19,11 @@ test('it asks for JSON under the safety instructions, with the key', async (t) =
   assert.equal(headers.authorization, 'Bearer the-key');
   assert.equal(body.model, 'stand-in');
   assert.equal(body.response_format.type, 'json_schema');
+  assert.deepEqual(body.response_format.json_schema.schema.properties.productNames, {
+    type: 'array',
+    items: { type: 'string', minLength: 1, maxLength: 120 },
+    maxItems: 6,
+  });
   assert.match(body.messages[0].content, /Never diagnose[^]*never give a dose[^]*JSON/);
   assert.deepEqual(body.messages[1], { role: 'user', content: 'what helps with tiredness' });
 });
