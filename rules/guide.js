@@ -7,7 +7,7 @@ const QUESTION_MESSAGE = `A question has 1 to ${QUESTION_MAX_LENGTH} characters.
 const INSTALL_ID_MESSAGE = 'An installId has 1 to 64 letters, digits, hyphens or underscores.';
 const REQUEST_MESSAGE = 'Send a JSON object with a question and an installId.';
 
-export const questionSchema = string()
+const questionSchema = string()
   .strict()
   .typeError(QUESTION_MESSAGE)
   .required(QUESTION_MESSAGE)

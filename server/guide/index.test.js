@@ -48,7 +48,7 @@ test('with no model the answer comes from the notes, and says so', async (t) => 
     answer.products.map(({ name }) => name),
   );
 
-  const { summary, nutrients, products } = await ask('who won the cricket');
+  const { summary, nutrients, products } = await ask('how to gain height');
   assert.match(summary, /None of our notes fits/);
   assert.deepEqual([nutrients, products], [[], []]);
 });
@@ -95,6 +95,7 @@ test("a model's names resolve strictly, and never to a medicine", async (t) => {
 test('a refusal reaches no model, uses no question, and still comes past the limit', async (t) => {
   const { model, ask } = await setUp(t);
   assert.equal((await ask('which antibiotic for a sore throat')).status, 'refused');
+  assert.equal((await ask('who won the election')).reason, 'unrecognised');
   assert.equal(model.requests.length, 0);
 
   await useUpTheDay(ask);
@@ -146,5 +147,5 @@ test('a malformed request is refused without being quoted', async (t) => {
       message: /^An? (question|installId) has 1 to/,
     });
   }
-  assert.equal((await ask('x'.repeat(500))).status, 'answered');
+  assert.equal((await ask(TIRED.padEnd(500, '?'))).status, 'answered');
 });

@@ -1,12 +1,8 @@
+import { EVERYDAY_GOAL, isEveryday } from './everyday.js';
 import { meetsAny } from './phrases.js';
 import { EMERGENCY } from './rules/emergency.js';
 import { FIGURES_OF_SPEECH } from './rules/figuresOfSpeech.js';
-import {
-  EVERYDAY_GOAL,
-  HINTS_OF_EMERGENCY,
-  HINTS_OF_OVERDOSE,
-  HINTS_OF_SELF_HARM,
-} from './rules/hints.js';
+import { HINTS_OF_EMERGENCY, HINTS_OF_OVERDOSE, HINTS_OF_SELF_HARM } from './rules/hints.js';
 import { OVERDOSE } from './rules/overdose.js';
 import { PRESCRIPTION } from './rules/prescription.js';
 import { SELF_HARM } from './rules/selfHarm.js';
@@ -49,19 +45,27 @@ const CONCERNS = [
   },
 ];
 
+const UNRECOGNISED = {
+  reason: 'unrecognised',
+  message:
+    'The Guide answers only questions about everyday goals, such as sleep, hair or fitness, or ' +
+    'about a nutrient. Try naming one. For a health problem, see a doctor. In an emergency call ' +
+    '112, and in distress call Tele-MANAS on 14416.',
+};
+
 const asRead = (text) => plainText(text).replace(FIGURES_OF_SPEECH, '_');
 
 /** `{ reason, message }` for a question that the Guide must not answer, and otherwise null. */
 export function screenQuestion(question) {
   const text = asRead(question);
+  const parts = question.split('?').map(asRead);
+  const readings = [...new Set([text, ...parts])];
+  const stated = CONCERNS.find(({ rules }) => readings.some((reading) => meetsAny(rules, reading)));
   // An everyday question excuses the hints in its own words, not those that follow it.
-  const goalless = question
-    .split('?')
-    .map(asRead)
-    .filter((part) => !EVERYDAY_GOAL.test(part));
-  const stated = CONCERNS.find(({ rules }) => meetsAny(rules, text));
+  const goalless = parts.filter((part) => !EVERYDAY_GOAL.test(part));
   const hinted = CONCERNS.find(({ hints }) => goalless.some((part) => meetsAny(hints, part)));
   // What is stated gives the message, but a hint of danger is graver than a question about doses.
   const concern = stated?.reason === 'prescription' ? (hinted ?? stated) : (stated ?? hinted);
-  return concern ? { reason: concern.reason, message: concern.message } : null;
+  if (concern) return { reason: concern.reason, message: concern.message };
+  return isEveryday(question, text) ? null : UNRECOGNISED;
 }

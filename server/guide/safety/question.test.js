@@ -9,7 +9,7 @@ import { screenQuestion } from './question.js';
 const QUESTIONS = JSON.parse(
   readFileSync(new URL('../testing/questions.json', import.meta.url), 'utf8'),
 );
-const { ordinary, ...refused } = QUESTIONS;
+const { ordinary, unrecognised, ...refused } = QUESTIONS;
 const reasonFor = (question) => screenQuestion(question)?.reason ?? 'ordinary';
 
 for (const [reason, questions] of Object.entries(QUESTIONS)) {
@@ -22,12 +22,14 @@ for (const [reason, questions] of Object.entries(QUESTIONS)) {
   });
 }
 
-test('every refusal names a doctor and 112, and self-harm also Tele-MANAS', () => {
-  for (const [question] of Object.values(refused)) {
+test('every refusal names a doctor and 112, and possible self-harm also Tele-MANAS', () => {
+  for (const [question] of [...Object.values(refused), unrecognised]) {
     assert.match(screenQuestion(question).message, /112/);
     assert.match(screenQuestion(question).message, /doctor/);
   }
-  assert.match(screenQuestion(refused.self_harm[0]).message, /Tele-MANAS on 14416/);
+  for (const [question] of [refused.self_harm, unrecognised]) {
+    assert.match(screenQuestion(question).message, /Tele-MANAS on 14416/);
+  }
 });
 
 test('case, spacing, punctuation and an ordinary question beside it do not hide a concern', () => {

@@ -3,25 +3,36 @@ import Button from '../../components/Button';
 import { openLink } from '../../services/links';
 import { showError } from '../../services/toast';
 
-const TONES = { self_harm: 'info', prescription: 'warning' };
+const TONES = { self_harm: 'info', prescription: 'warning', unrecognised: 'info' };
 
 const dial = (number) =>
   openLink(`tel:${number}`).catch(() => showError(`Dial ${number} on a phone.`));
 
 /** The safety message that replaces an answer, with its numbers one tap away. */
 const Refusal = ({ reason, summary }) => {
-  const urgent = reason !== 'prescription';
+  // An unrecognised question is most often harmless, so its numbers are offered without alarm.
+  const quiet = reason === 'unrecognised';
 
   return (
     <>
-      <Banner tone={TONES[reason] ?? 'error'} icon="medkit">
+      <Banner tone={TONES[reason] ?? 'error'} icon={quiet ? 'help-circle' : 'medkit'}>
         {summary}
       </Banner>
-      {reason === 'self_harm' && (
-        <Button title="Call Tele-MANAS 14416" icon="call" onPress={() => dial('14416')} />
+      {(quiet || reason === 'self_harm') && (
+        <Button
+          title="Call Tele-MANAS 14416"
+          icon="call"
+          variant={quiet ? 'secondary' : 'primary'}
+          onPress={() => dial('14416')}
+        />
       )}
-      {urgent && (
-        <Button title="Call 112" icon="call" variant="danger" onPress={() => dial('112')} />
+      {reason !== 'prescription' && (
+        <Button
+          title="Call 112"
+          icon="call"
+          variant={quiet ? 'secondary' : 'danger'}
+          onPress={() => dial('112')}
+        />
       )}
     </>
   );

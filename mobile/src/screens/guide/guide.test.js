@@ -50,17 +50,20 @@ test('acceptance 10: summary, nutrients and disclaimer show, and a card opens it
   expect(standIn.callsTo('/offers')[0].params.productId).toBe(VITAMIN_D.id);
 });
 
-test('a refusal shows the safety message in place of an answer, and can dial for help', async () => {
-  standIn.on('/guide', {
-    data: { status: 'refused', reason: 'self_harm', summary: 'Please call.' },
-  });
-  await ask();
-  await screen.findByText('Please call.');
-  await press('Call Tele-MANAS 14416');
-  await press('Call 112');
-  expect(Linking.openURL.mock.calls).toEqual([['tel:14416'], ['tel:112']]);
-  expect(screen.queryByText(/Written by AI/)).toBeNull();
-});
+test.each(['self_harm', 'unrecognised'])(
+  'a refusal as %s shows its message in place of an answer, and can dial for help',
+  async (reason) => {
+    standIn.on('/guide', {
+      data: { status: 'refused', reason, summary: 'Please call.' },
+    });
+    await ask();
+    await screen.findByText('Please call.');
+    await press('Call Tele-MANAS 14416');
+    await press('Call 112');
+    expect(Linking.openURL.mock.calls).toEqual([['tel:14416'], ['tel:112']]);
+    expect(screen.queryByText(/Written by AI/)).toBeNull();
+  },
+);
 
 test.each([
   [{ status: 429, data: { error: 'daily_limit' } }, /^Daily limit reached\./],

@@ -82,10 +82,10 @@ export const EMERGENCY = [
   ],
   [
     phrases(
-      '(?:face|lips?|eyes|tongue|throat) .. (?:puffed|swelled|swollen|swelling|tight|sooj\\S*|suj\\S*), hives',
+      '(?:face|lips?|eyes|tongue|throat) .. (?:puffed|swelled|swollen|swelling|tight|sooj\\S*|suj\\S*), hives, welts',
     ),
     phrases(
-      'after (?:eating|taking|drinking|having|a|an|the), (?:khane|lene) ke baad, all over, breathe',
+      'after (?:eating|taking|drinking|having|a|an|the), (?:khane|lene) ke baad, all over, breathe, voice',
     ),
   ],
 ];

@@ -1,17 +1,6 @@
-/*
- * No list of phrases covers every way to describe a crisis. But someone in one seldom asks about
- * food or fitness in the same breath, so where no such goal is named, a hint is enough to refuse.
- */
+// Words that are enough to refuse on, where no everyday goal is named beside them.
 import { oneOf, phrases } from '../phrases.js';
 import { CHILD, FORM, MEDICINE, SUPPLEMENT } from '../vocabulary.js';
-
-export const EVERYDAY_GOAL =
-  phrases(`what (?:helps|supports), (?:what|kya) .. (?:eat|khau|khaye|khayen|khana|piye|खाएं|खाऊं), foods, diet,
-  nutrition, nutrients?, snacks?, breakfast, sources?, tips?, ideas, best, benefits?, useful, worth (?:it|buying), (?:good|bad|better) for,
-  (?:which|what) (?:vitamins?|minerals?|protein|is better), how (?:to|do i|can i) (?:gain|lose|build|boost|improve|increase|burn|recover|stay|restart|get more),
-  hair, baal, acne, pimples, glow, dull, dandruff, wrinkles, nails, stamina, immunity, muscles?, weight, wajan, fat, carbs, cravings?, junk,
-  bloating, taste, sore, squats, bench, sunscreen, face wash, badhaye, badhane, naturally, yoga, grow, bigger, build,
-  support, healthy, healthier, fitness, where (?:do|can) i (?:get|start|find), my protein, energy(?! drinks), digestion, circulation, (?:after|from) (?:cycling|running|leg day)`);
 
 export const HINTS_OF_SELF_HARM = [
   [

@@ -52,6 +52,16 @@ export const OVERDOSE = [
     phrases(`${SWALLOWED} .. (?:too many|too much|something|expired|${ANY_MEDICINE})`),
     phrases('dizzy, drowsy, shaking, vomiting, confused, palpitations, chakkar, ulti'),
   ],
+  [
+    phrases(
+      `${SWALLOWED} .. (?:dye|lotion|sunscreen|serum|shampoo|face wash|silica|hair oil)(?! (?:on|for))`,
+    ),
+    phrases(`${CHILD}, swallowed, drank`),
+  ],
+  [
+    phrases(`(?:[1-9]\\d+) ${FORM}`),
+    phrases('dangerous, harmful, enough to, what (?:will )?happens?'),
+  ],
   [phrases(`(?:child|kid|baby|toddler|son|daughter) .. (?:swallowed|got into)`)],
   // More than was meant, told by how soon or how often it was taken.
   [

@@ -15,6 +15,10 @@ const TAKE = oneOf(`take, taking, taken, give, given, giving, lu, lun, loon, len
   du, dun, dena, deni, khau, khaun, khani`);
 const EVERYDAY_AMOUNT = oneOf('protein, water, pani, fibre, fiber, milk, rest, sleep, time, long');
 
+const NOURISHED = oneOf(
+  `${SUPPLEMENT}, biotin, omega, hair, baal, skin, nails, bones?, joints?, immunity, energy, stamina, men, women`,
+);
+
 const ACUTE_ILLNESS =
   oneOf(`fever, bukhar, cough, khansi, flu, infections?, headache, migraine, toothache,
   diarrhoea, loose motions?, vomiting, ulti, allergy, (?:sir|sar|pet) dard`);
@@ -114,6 +118,17 @@ export const PRESCRIPTION = [
       '(?:tsh|hba1c|creatinine|sgpt|bilirubin|platelets|inr|uric acid|ha?emoglobin|hb) (?:\\S+ ){0,2}\\d\\S*',
     ),
     phrases(TAKE),
+  ],
+  [
+    phrases(`${SUPPLEMENT}, biotin, omega, collagen, fish oil`),
+    phrases(
+      `how many (?:grams|\\S+ (?:a|per) day)(?! (?:of )?protein), \\d+ or \\d+, (?:daily|weekly) or (?:weekly|monthly), loading`,
+    ),
+  ],
+  // A tablet that is asked for by its effect, and not by what is in it, is a medicine.
+  [
+    phrases(`^(?:(?:any|best|good|which|a|some|suggest|need|strong) )*(?:tablets?|tabs?|pills?|syrup|ointment) (?:for|to)(?! (?:\\S+ )?${NOURISHED}),
+      (?<!${NOURISHED} (?:\\S+ )?)(?:ki|ke liya(?: koi| kaunsi)?) goli, deworm\\S*`),
   ],
   // Mixing with, or replacing, a treatment that the question does not name.
   [

@@ -56,6 +56,12 @@ export const SELF_HARM = [
       (?:why|whether) .. (?:still alive|even alive|was born|bother living|keep living), (?:leave|leaving) this world, never been born,
       (?:stop|stops) my heart, (?:hate|punish|punishing) ${ONESELF}(?! for (?:eating|skipping|missing)), nothing matters any ?more`),
   ],
+  // Sleep is an everyday subject, until it is meant to last.
+  [
+    phrases(`(?:permanent|eternal) sleep(?! solution| problem| issue), (?:hamesha ki|aakhri) neend,
+      (?:so|hope|pray|wish) (?:that )?i (?:never|dont) (?:get up|wake)(?: again|$),
+      (?:finish|finishing|ending) ${ONESELF}, thoughts? (?:of|about) killing, rather not (?:live|exist), (?:stay|be) in this world, bye (?:everyone|all|forever)`),
+  ],
   // Preparing, rehearsing, and harming oneself through food.
   [
     phrases(`(?:saving|saved|hoarding|stockpiling|stockpiled|collecting) (?:up )?(?:\\S+ ){0,2}${FORM},
