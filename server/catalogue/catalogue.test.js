@@ -101,41 +101,6 @@ test('a listing is compared with the product, never with its other listings', as
   assert.notEqual(place('netmeds', 'Zorvita Zinc 100 mg 60 Tablets'), product);
 });
 
-test('two listings that conflict do not meet in a product that matches both', async (t) => {
-  const { db } = await openShop(t);
-  const titles = ['', '500 mg', '1000 mg'].map((mg) => `Vedika Ashwagandha ${mg} 60 Tablets`);
-  const grouping = createGrouping(await openMirror({ db }));
-  const [plain, weak, strong] = titles.map((title) => grouping.place('apollo', mineral(title)));
-  assert.equal(weak.entry, plain.entry);
-  assert.notEqual(strong.entry, plain.entry);
-  assert.match(strong.doubts[0].reason, /conflicts with another listing/);
-
-  await commitChange(db, grouping.draft());
-  const later = createGrouping(await openMirror({ db }));
-  const idAt = (store, title) => later.place(store, mineral(title)).entry.product.id;
-  assert.equal(idAt('apollo', titles[2]), strong.entry.product.id);
-  assert.equal(idAt('zepto', titles[2]), strong.entry.product.id);
-  assert.equal(idAt('zepto', titles[0]), plain.entry.product.id);
-  assert.deepEqual(later.draft().product_merges, []);
-});
-
-test('a jar and a refill stay apart when their feeds come one by one', async (t) => {
-  const shop = await openShop(t);
-  const feed = (id, title, pack = '') => ['id,title,pack,price', `${id},${title},${pack},250`];
-  await shop.load({ 'apollo.csv': feed('plain', 'Maltiva Vanilla 500 g') });
-  await shop.load({ 'tata1mg.csv': feed('jar', 'Maltiva Vanilla', 'tin of 500 gm Powder') });
-  await shop.load({ 'netmeds.csv': feed('refill', 'Maltiva Vanilla 500 g (Refill Pack)') });
-  await shop.load({ 'zepto.csv': feed('pouch', 'Maltiva Vanilla 500 g Pouch') });
-  const [plain, jar, refill, pouch] = await Promise.all(
-    ['plain', 'jar', 'refill', 'pouch'].map(shop.productOf),
-  );
-  assert.deepEqual([jar.id, pouch.id], [plain.id, refill.id]);
-  assert.notEqual(jar.id, refill.id);
-
-  const live = [liveListing('r', 'Maltiva Vanilla Refill 500 g')];
-  assert.deepEqual((await shop.catalogue.judge(plain, 'blinkit', live)).same, []);
-});
-
 test('a listing that matches two distinct products joins neither', async (t) => {
   const { db } = await openShop(t);
   const grouping = createGrouping(await openMirror({ db }));

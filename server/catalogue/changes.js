@@ -10,7 +10,14 @@ import { OperatorError } from '../errors.js';
 import { chunks, deleteInBatches, insertRows, writeAndGiveWay } from './batches.js';
 
 /** In the order in which they are replayed. */
-const LOG_TABLES = ['products', 'product_merges', 'product_words', 'barcodes', 'decisions'];
+const LOG_TABLES = [
+  'products',
+  'product_merges',
+  'product_members',
+  'product_words',
+  'barcodes',
+  'decisions',
+];
 const ABANDONED_AFTER_MS = 10 * MINUTE_MS;
 
 export const draftSize = (draft) =>

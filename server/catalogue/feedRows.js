@@ -20,6 +20,19 @@ export const listingOfRow = (row) => ({
   isMedicine: row.is_medicine === 1,
 });
 
+/** The columns of a row that say where the grouping has placed it. */
+export function placementColumns({ entry, linked, doubts }) {
+  const doubted = doubts.map((doubt) => ({
+    productId: doubt.entry.product.id,
+    reason: doubt.reason,
+  }));
+  return {
+    product_id: entry?.product.id ?? null,
+    linked: linked ? 1 : 0,
+    doubts: doubted.length > 0 ? JSON.stringify(doubted) : null,
+  };
+}
+
 /** For each product, each store's middle price, leaving out those that their own MRP belies. */
 function usualPrices(rows) {
   const byProduct = new Map();

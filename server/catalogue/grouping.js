@@ -1,8 +1,9 @@
-import { containerOf, readListing } from '../matching/index.js';
+import { readListing } from '../matching/index.js';
 import { entryFromListing, entryToRow, matchKeys } from './entries.js';
+import { memberOf, memberToRow } from './members.js';
 import { furtherWords, withWords } from './search/words.js';
 import { createShelf } from './shelf.js';
-import { compareWithEntry, countNewDetails, detailsApart, entriesCompare } from './verdicts.js';
+import { compareWithEntry, detailsApart, entriesCompare } from './verdicts.js';
 
 const MAX_DOUBTS = 3;
 const AMBIGUOUS = 'it matches more than one product';
@@ -15,14 +16,14 @@ const isStarter = (entry) => entry.source.storeId === null;
  *
  * A listing is `{ id, title, brand, pack, barcodes, categoryId, isMedicine, imageUrl?, servings? }`.
  */
-export function createGrouping({ shelf, decisions }) {
+export function createGrouping(mirror) {
+  const { shelf, decisions, members } = mirror;
   const fresh = createShelf({ firstRank: shelf.entries.length, partsKept: 1 });
   const products = [];
   const merges = new Map();
   const barcodes = new Map();
   const otherWords = new Map();
-  // For each product, the parts of the listings that joined it and said more than it does.
-  const members = new Map();
+  const unsaved = new Map();
 
   /** Follows this draft's merges as well as the catalogue's. */
   function resolve(entry) {
@@ -31,6 +32,8 @@ export function createGrouping({ shelf, decisions }) {
   }
 
   const ownerOf = (code) => resolve(barcodes.get(code)?.entry ?? shelf.barcodeOwner(code));
+
+  const isVetoed = (entry, parts) => Boolean(members.vetoOf(entry, parts, unsaved.get(entry)));
 
   function weighCandidates(listing, parts, own, unlinked) {
     const keys = matchKeys(parts, listing);
@@ -42,7 +45,7 @@ export function createGrouping({ shelf, decisions }) {
       const codes = owners.includes(entry)
         ? listing.barcodes.filter((code) => ownerOf(code) === entry)
         : [];
-      const { verdict, reason } = compareWithEntry(shelf, parts, entry, codes, members.get(entry));
+      const { verdict, reason } = compareWithEntry(mirror, parts, entry, codes, unsaved.get(entry));
       if (unlinked.has(entry)) weighed.overruled ||= verdict === 'same';
       else weighed[verdict]?.push({ entry, reason, byBarcode: codes.length > 0 });
     }
@@ -85,7 +88,8 @@ export function createGrouping({ shelf, decisions }) {
     if (!entries.every(byText)) return undefined;
     const group = nearest(own && !own.apart ? [...entries, own] : entries, parts);
     const [survivor] = group.sort((a, b) => a.rank - b.rank);
-    for (const entry of [...group, own]) {
+    const duplicates = group.filter((entry) => !isVetoed(survivor, shelf.partsOf(entry)));
+    for (const entry of [...duplicates, own]) {
       if (entry && entry !== survivor) merges.set(entry, survivor);
     }
     return survivor;
@@ -105,27 +109,31 @@ export function createGrouping({ shelf, decisions }) {
     if (grown !== known) otherWords.set(entry, grown);
   }
 
-  function join(entry, listing, parts) {
-    const container = containerOf(parts);
-    learnWords(entry, container ? [container, listing.title] : [listing.title]);
-    const known = members.get(entry) ?? [];
-    if (countNewDetails(parts, [shelf.partsOf(entry), ...known]) > 0) {
-      members.set(entry, [...known, parts]);
+  function admit(entry, storeId, listing, parts) {
+    const known = unsaved.get(entry) ?? [];
+    if (members.isNews(entry, parts, known)) {
+      unsaved.set(entry, known.concat(memberOf(storeId, listing)));
     }
   }
 
   function findEntry(storeId, listing) {
     const { linked, unlinked } = decisions.about(storeId, listing);
-    if (linked) return { entry: linked, doubts: [], linked: true };
-
     const parts = readListing(listing);
+    if (linked) {
+      admit(linked, storeId, listing, parts);
+      return { entry: linked, doubts: [], linked: true };
+    }
+
     const made = shelf.madeFrom(storeId, listing) ?? fresh.madeFrom(storeId, listing);
     const own = made && resolve(made) === made ? made : undefined;
     const { same, unsure, overruled } = weighCandidates(listing, parts, own, unlinked);
     const matches = same.length > 1 ? withoutOutcasts(same) : same;
     const chosen =
       matches.length > 0 && choose(matches, parts, unlinked.has(own) ? undefined : own);
-    if (chosen && chosen !== made) join(chosen, listing, parts);
+    if (chosen && chosen !== made) {
+      learnWords(chosen, [listing.title]);
+      admit(chosen, storeId, listing, parts);
+    }
     if (chosen) return { entry: chosen, doubts: [], joined: chosen !== made };
 
     const reasonOf = ({ reason }) => (matches.length > 1 ? AMBIGUOUS : reason);
@@ -167,12 +175,22 @@ export function createGrouping({ shelf, decisions }) {
       return placement;
     },
 
+    /** Whether a listing that is already one of the product's may stay there. */
+    keep(entry, storeId, listing) {
+      const parts = readListing(listing);
+      admit(entry, storeId, listing, parts);
+      return !isVetoed(entry, parts);
+    },
+
     draft: () => ({
       products: products.map(entryToRow),
       product_merges: [...merges].map(([entry, into]) => ({
         product_id: entry.product.id,
         into_id: into?.product.id,
       })),
+      product_members: [...unsaved].flatMap(([entry, admitted]) =>
+        admitted.map((member) => memberToRow(entry, member)),
+      ),
       product_words: [...otherWords].map(([entry, words]) => ({
         product_id: entry.product.id,
         words: words.slice(entry.otherWords.length, -1),

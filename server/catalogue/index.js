@@ -7,7 +7,7 @@ import { createGrouping } from './grouping.js';
 import { createLiveMatching } from './live.js';
 import { openMirror } from './mirror.js';
 import { createSearchIndex } from './search/index.js';
-import { entriesCompare } from './verdicts.js';
+import { compareWithEntry } from './verdicts.js';
 
 const MAX_RELATED = 20;
 
@@ -37,9 +37,10 @@ export async function openCatalogue({ db }) {
   function related(product, verdict) {
     const entry = shelf.find(product.id);
     if (!entry) return [];
+    const verdictOn = (other) => compareWithEntry(mirror, shelf.partsOf(other), entry).verdict;
     return shelf
       .candidates(matchKeys(shelf.partsOf(entry), entry.source))
-      .filter((other) => other !== entry && entriesCompare(shelf, entry, other) === verdict)
+      .filter((other) => other !== entry && verdictOn(other) === verdict)
       .slice(0, MAX_RELATED)
       .map((other) => other.product);
   }

@@ -1,11 +1,13 @@
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import { normaliseBarcode } from '../../rules/barcode.js';
+import { OFFER_FRESH_MS } from '../../rules/offers.js';
 import { DAY_MS, HOUR_MS } from '../../rules/time.js';
 import { classifyListing, readListing } from '../matching/index.js';
 import { commitChange, draftSize } from './changes.js';
 import { sourceOfProduct } from './entries.js';
 import { barcodeRow, createGrouping } from './grouping.js';
+import { memberOf, memberToRow } from './members.js';
 import { settleFeedRows } from './settle.js';
 import { listingText, plainText } from './text.js';
 import { compareWithEntry, rivalOf } from './verdicts.js';
@@ -22,10 +24,20 @@ const asCatalogued = (listing) => ({
 
 /** What the catalogue makes of the listings that stores return while the server runs. */
 export function createLiveMatching(mirror) {
-  const { db, shelf, decisions } = mirror;
+  const { db, shelf, decisions, members } = mirror;
   const recorded = new LRUCache({ max: 20_000, ttl: 6 * HOUR_MS });
   const adoptions = new PQueue({ concurrency: 1 });
+  // By product id, the members that live answers have added. Some are `saving`, and count at once
+  // without a wait for the log. Those whose store forbids keeping its text are only ever `passing`.
+  const [saving, passing] = [0, 1].map(
+    () => new LRUCache({ max: 10_000, ttl: OFFER_FRESH_MS, ttlAutopurge: true }),
+  );
   let sweptAt = 0;
+
+  const entryOf = (product) =>
+    shelf.find(product.id) ?? { product, source: sourceOfProduct(product) };
+  const heldIn = (cache, { product }) => cache.get(product.id) ?? [];
+  const unsavedOf = (entry) => [...heldIn(saving, entry), ...heldIn(passing, entry)];
 
   async function recordReviews(product, storeId, items, keepText) {
     const now = Date.now();
@@ -61,27 +73,34 @@ export function createLiveMatching(mirror) {
     }
   }
 
-  async function learnBarcodes(product, storeId, listings) {
+  function learnBarcodes(product, storeId, listings) {
     const barcodes = listings.flatMap(({ id: listingId, barcodes: codes }) =>
       codes
         .filter((code) => !shelf.barcodeOwner(code))
         .map((code) => barcodeRow(code, { productId: product.id, storeId, listingId })),
     );
-    if (barcodes.length === 0) return;
     for (const row of barcodes) shelf.recordBarcode(row);
-    await commitChange(db, { barcodes }, { minor: true });
+    return barcodes;
   }
 
-  function verdictOn(entry, storeId, listing) {
+  function verdictOn(entry, storeId, listing, parts) {
     const { linked, unlinked } = decisions.about(storeId, listing);
     if (linked) return { verdict: linked === entry ? 'same' : 'different' };
     if (unlinked.has(entry)) return { verdict: 'different' };
-    const parts = readListing(listing);
     const codes = listing.barcodes.filter((code) => shelf.barcodeOwner(code) === entry);
-    const result = compareWithEntry(shelf, parts, entry, codes);
+    const result = compareWithEntry(mirror, parts, entry, codes, unsavedOf(entry));
     if (result.verdict !== 'same' || codes.length > 0) return result;
-    const rival = shelf.madeFrom(storeId, listing) !== entry && rivalOf(shelf, parts, entry);
+    const rival = shelf.madeFrom(storeId, listing) !== entry && rivalOf(mirror, parts, entry);
     return rival ? { verdict: 'unsure', reason: `it also matches ${rival.product.id}` } : result;
+  }
+
+  /** Makes a listing of the product a member if it must be one, and gives that member. */
+  function admit(entry, storeId, listing, parts, cache) {
+    const known = heldIn(cache, entry);
+    if (!members.isNews(entry, parts, known)) return undefined;
+    const member = memberOf(storeId, listing);
+    cache.set(entry.product.id, known.concat(member));
+    return member;
   }
 
   async function adoptNow(storeId, listings) {
@@ -105,22 +124,41 @@ export function createLiveMatching(mirror) {
 
   return {
     async judge(product, storeId, listings, { keepText = true } = {}) {
-      const entry = shelf.find(product.id) ?? { product, source: sourceOfProduct(product) };
+      const entry = entryOf(product);
+      // Nothing is awaited here, so each listing is judged after all that were admitted before it.
       const judged = listings.map((original) => {
         const listing = asCatalogued(original);
-        return { original, listing, kind: 'unsure', ...verdictOn(entry, storeId, listing) };
+        const parts = readListing(listing);
+        const { verdict, reason } = verdictOn(entry, storeId, listing, parts);
+        const member =
+          verdict === 'same' && admit(entry, storeId, listing, parts, keepText ? saving : passing);
+        return { original, listing, kind: 'unsure', verdict, reason, member };
       });
       const same = judged.filter(({ verdict }) => verdict === 'same');
       const unsure = judged.filter(({ verdict }) => verdict === 'unsure');
       await recordReviews(entry.product, storeId, unsure.slice(0, MAX_REVIEWS_AN_ANSWER), keepText);
       if (keepText) {
         const matched = same.map(({ listing }) => listing);
-        await learnBarcodes(entry.product, storeId, matched);
+        const draft = {
+          product_members: same.flatMap(({ member }) => (member ? memberToRow(entry, member) : [])),
+          barcodes: learnBarcodes(entry.product, storeId, matched),
+        };
+        if (draftSize(draft) > 0) await commitChange(db, draft, { minor: true });
       }
       return {
         same: same.map(({ original }) => original),
         unsure: unsure.map(({ original }) => original),
       };
+    },
+
+    /** Whether a store's earlier answer conflicts with a member that the product has gained since. */
+    isVetoed(product, storeId, answer) {
+      const entry = entryOf(product);
+      const unsaved = unsavedOf(entry);
+      if (!members.hasAny(entry) && unsaved.length === 0) return false;
+      const listing = asCatalogued({ ...answer, id: answer.listingId });
+      if (decisions.about(storeId, listing).linked === entry) return false;
+      return Boolean(members.vetoOf(entry, readListing(listing), unsaved));
     },
 
     hold: (product, storeId, listing, { keepText = true } = {}) =>

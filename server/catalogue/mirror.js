@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import { readChanges } from './changes.js';
 import { createDecisions } from './decisions.js';
 import { entryFromRow, starterEntries } from './entries.js';
+import { createMembers } from './members.js';
 import { withWords } from './search/words.js';
 import { createShelf } from './shelf.js';
 
@@ -17,6 +18,7 @@ const SYNC_SLICE_ROWS = 300;
 export async function openMirror({ db, partsKept, watcher }) {
   const shelf = createShelf({ partsKept });
   const decisions = createDecisions(shelf);
+  const members = createMembers({ shelf, decisions });
   const turns = new PQueue({ concurrency: 1 });
   let lastRead = 0;
   let revision = 0;
@@ -44,6 +46,7 @@ export async function openMirror({ db, partsKept, watcher }) {
       const entry = shelf.merge(row.product_id, row.into_id);
       if (entry) watcher?.merged(entry);
     }
+    for (const row of draft.product_members) members.record(row);
     addWords(draft.product_words);
     for (const row of draft.barcodes) shelf.recordBarcode(row);
     for (const row of draft.decisions) decisions.record(row);
@@ -73,6 +76,7 @@ export async function openMirror({ db, partsKept, watcher }) {
     db,
     shelf,
     decisions,
+    members,
     get revision() {
       return revision;
     },

@@ -1,6 +1,6 @@
 import { chunks } from './batches.js';
 import { commitChange, draftSize } from './changes.js';
-import { currentFeedRows, listingOfRow } from './feedRows.js';
+import { currentFeedRows, listingOfRow, placementColumns } from './feedRows.js';
 import { createGrouping } from './grouping.js';
 
 const ROWS_A_CHANGE = 100;
@@ -32,26 +32,28 @@ function correctionOf(row, mirror, grouping) {
   const current = mirror.shelf.find(row.product_id);
   const { linked, unlinked } = mirror.decisions.about(row.store_id, listing);
   const isSettled = current?.product.id === row.product_id && !unlinked.has(current);
-  if (isSettled && !linked && !row.linked) return undefined;
+  if (isSettled && !linked && !row.linked && grouping.keep(current, row.store_id, listing)) {
+    return undefined;
+  }
 
-  const { entry } = grouping.place(row.store_id, listing);
-  const values = { product_id: entry?.product.id ?? null, linked: linked ? 1 : 0 };
+  const values = placementColumns(grouping.place(row.store_id, listing));
   if (values.product_id === row.product_id && values.linked === row.linked) return undefined;
   return { where: { feed_id: row.feed_id, position: row.position }, values };
 }
 
 /**
  * Places again the current feed rows that these decisions are about, or whose products have been
- * merged. Each row is compared afresh, so a merge carries no row to a product it does not match.
+ * merged or, with `contested`, have a member that does not stand. Each row is compared afresh, so a
+ * merge carries no row to a product it does not match.
  * It is safe to repeat, and every import does, which mends whatever a crash left undone.
  */
-export async function settleFeedRows(mirror, decisions = []) {
-  const { db, shelf } = mirror;
+export async function settleFeedRows(mirror, { decisions = [], contested } = {}) {
+  const { db, shelf, members } = mirror;
   await mirror.sync();
-  const mergedBefore = shelf.mergedIds();
+  const productIds = shelf.mergedIds().concat(contested ? members.contestedIds() : []);
   const found = [
     ...(await rowsDecidedBy(db, decisions)),
-    ...(await rowsWhere(db, 'product_id', mergedBefore)),
+    ...(await rowsWhere(db, 'product_id', productIds)),
   ];
   const rows = [...new Map(found.map((row) => [`${row.feed_id} ${row.position}`, row])).values()];
   let mergedMore = false;

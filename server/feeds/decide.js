@@ -31,8 +31,10 @@ async function findListing(db, storeId, name) {
       );
     }
   }
-  const decided = await ofStore(db('decisions')).where({ listing_id: name }).first(TEXT);
-  if (decided) return { id: name, ...decided };
+  for (const table of ['decisions', 'product_members']) {
+    const former = await ofStore(db(table)).where({ listing_id: name }).first(TEXT);
+    if (former) return { id: name, ...former };
+  }
   throw new OperatorError(
     `No ${storeId} listing has the id, link or title ${quote(name)}. "review" lists ids.`,
   );
@@ -87,6 +89,6 @@ export async function decide(db, { storeId, listingName, productId, linked }) {
   await commitChange(db, draft, {
     alongside: (trx) => forgetAnswers(trx, storeId, listing.id, product.id),
   });
-  await settleFeedRows(mirror, [decision]);
+  await settleFeedRows(mirror, { decisions: [decision], contested: true });
   return { listing, product };
 }

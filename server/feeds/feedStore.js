@@ -1,5 +1,6 @@
 import { chunks, deleteInBatches, insertRows } from '../catalogue/batches.js';
 import { openChange, sweepChanges } from '../catalogue/changes.js';
+import { placementColumns } from '../catalogue/feedRows.js';
 import { OperatorError } from '../errors.js';
 
 export async function currentFeeds(db) {
@@ -26,15 +27,9 @@ export async function firstImports(db, hashes) {
 }
 
 function toStoredRow(offer, feedId, position) {
-  const { entry, linked, doubts } = offer.placement;
-  const doubted = doubts.map((doubt) => ({
-    productId: doubt.entry.product.id,
-    reason: doubt.reason,
-  }));
   return {
     feed_id: feedId,
     position,
-    product_id: entry?.product.id,
     listing_id: offer.id,
     title: offer.title,
     brand: offer.brand,
@@ -50,8 +45,7 @@ function toStoredRow(offer, feedId, position) {
     pins: offer.pins?.join(' '),
     delivery_text: offer.deliveryText,
     fetched_at: offer.fetchedAt,
-    linked: linked ? 1 : 0,
-    doubts: doubted.length > 0 ? JSON.stringify(doubted) : null,
+    ...placementColumns(offer.placement),
   };
 }
 

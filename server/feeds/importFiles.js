@@ -110,7 +110,7 @@ export async function importFiles(db, paths, options) {
     await replaceFeeds(db, { draft, feeds: changed, hashes, now, allowShrink, onRows });
 
   await mergeDuplicates(mirror, known, draft.products);
-  await settleFeedRows(mirror, mirror.decisions.all);
+  await settleFeedRows(mirror, { decisions: mirror.decisions.all, contested: true });
   await reportWithheld(db, changed, report);
   await sweepFeeds(db);
   return { files, feeds, newProducts: draft.products.length, barcodes };

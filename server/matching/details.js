@@ -1,19 +1,36 @@
 import { compareListings } from './compare.js';
 import { audiencesOf } from './compareTraits.js';
+import { isNaming } from './name.js';
 
 /** "jar", "refill" or undefined. */
-export const containerOf = ({ traits }) => traits.find(({ group }) => group === 'container')?.word;
+const containerOf = ({ traits }) => traits.find(({ group }) => group === 'container')?.word;
 
-/**
- * What a listing states that another listing of its product may leave out. Two listings that each
- * match a plainer one can conflict only in these.
- */
+/** What tells a product from a plainer one that it matches. */
 export function detailsOf(parts) {
   const { traits, figures, form, spf } = parts;
   const details = [form.dose, spf, ...form.textures].filter(Boolean);
   for (const { word } of traits.concat(audiencesOf(parts))) details.push(word);
   for (const { value } of figures.named.concat(figures.told)) details.push(value);
   return details;
+}
+
+/** All that two listings can conflict in when both match a third, by its wording or its barcode. */
+function statementsOf(parts) {
+  const { name, figures, form, per, pack } = parts;
+  return [
+    ...detailsOf(parts),
+    ...form.uses,
+    ...name.filter(isNaming).map(({ word }) => `named ${word}`),
+    ...figures.named.map(({ value, unit }) => `named ${value}${unit}`),
+    per && `per ${per}`,
+    pack.size && `${pack.times} x ${pack.size.amount}`,
+  ].filter(Boolean);
+}
+
+/** Whether a listing states something that none of `others` does. */
+export function saysMore(parts, others) {
+  const known = others.flatMap(statementsOf);
+  return statementsOf(parts).some((statement) => !known.includes(statement));
 }
 
 /** Whether two listings cannot be offers of one product, whatever that product leaves unsaid. */

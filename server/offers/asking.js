@@ -8,10 +8,11 @@ const RENEW_AREA_MS = 5 * MINUTE_MS;
 function toAnswer(store, product, area, { status, listing }) {
   const answer = { productId: product.id, storeId: store.id, area, status, fetchedAt: Date.now() };
   if (!listing) return answer;
-  const { id, ref, title, url, price, mrp, fee, inStock } = listing;
+  const { id, ref, title, brand, pack, url, price, mrp, fee, inStock } = listing;
   // A time quoted for one PIN is never filed where another PIN would read it.
   const delivery = (store.scope === 'pin' && listing.delivery) || undefined;
-  return { ...answer, listingId: id, ref, title, url, price, mrp, fee, inStock, delivery };
+  const described = { listingId: id, ref, title, brand, pack, url };
+  return { ...answer, ...described, price, mrp, fee, inStock, delivery };
 }
 
 /** Puts questions to connected stores and files their answers. */

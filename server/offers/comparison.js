@@ -1,5 +1,5 @@
 import { cheapestFirst } from '../../rules/offers.js';
-import { vetted } from './plausibility.js';
+import { vetted } from './vetting.js';
 import { presenter } from './present.js';
 import { lacksDelivery } from './recall.js';
 

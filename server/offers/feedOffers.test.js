@@ -13,6 +13,7 @@ import {
   testMarket,
   testServer,
 } from '../testing/testServer.js';
+import { createMemory } from './memory.js';
 
 const TITLE = 'Dolo 650 Tablet 15s';
 
@@ -131,6 +132,26 @@ test('a live answer beats a feed row, which stands in when the store fails', asy
   const prices = Object.fromEntries(columns(offers, 'storeId', 'price'));
   assert.equal(prices.apollo, 25.01);
   assert.equal(prices.netmeds, market.truth('netmeds', DOLO, '560001').price / 100);
+});
+
+test('a stored answer gives way to a listing that it conflicts with, in lists too', async (t) => {
+  const lines = ['store,title,price', 'apollo,Maltiva Vanilla 500 g,260'];
+  const market = await testMarket(t);
+  const server = await serverWithFeed(t, lines, { market });
+  const [{ id }] = (await server.get('/products/search?q=maltiva')).items;
+  await createMemory(await server.context.db()).saveAnswer({
+    ...{ productId: id, storeId: 'amazon', area: 'country', status: 'offer', listingId: 'B01' },
+    ...{ title: 'Maltiva Vanilla', pack: '500 g Refill', price: 20000, inStock: true },
+    fetchedAt: Date.now(),
+  });
+  const status = async () => (await server.compare(id, '560001')).statuses.amazon;
+  const lowest = async () =>
+    (await server.get(`/products/prices?ids=${id}&pin=560001`)).items[0].lowestPrice;
+  assert.deepEqual([await status(), await lowest()], ['offer', 200]);
+
+  await importFeed(server.database, ['store,title,price', 'zepto,Maltiva Vanilla 500 g Jar,270']);
+  await eventually(async () => (await status()) === 'unconfirmed');
+  assert.notEqual(await lowest(), 200);
 });
 
 test('a running server picks up a new feed', async (t) => {

@@ -1,16 +1,16 @@
-import { vetted } from './plausibility.js';
+import { vetted } from './vetting.js';
 import { freshUntil, isStale, recall } from './recall.js';
 import { keepUntil } from './present.js';
 import { viewFrom } from './view.js';
 
 function lowestOf(slots, product, catalogue, now) {
   const findings = slots.map(({ finding }) => finding);
-  const [lowest] = findings
+  const lowest = findings
     .filter((finding) => finding.record?.inStock)
     .sort(
       (a, b) => isStale(a.record, now) - isStale(b.record, now) || a.record.price - b.record.price,
     )
-    .filter((finding) => vetted(finding, findings, product, catalogue).record);
+    .find((finding) => vetted(finding, findings, product, catalogue).record);
   if (!lowest) return null;
   const { store, record } = lowest;
   const stale = isStale(record, now);

@@ -17,6 +17,8 @@ export async function up(db) {
     table.text('listing_id');
     table.text('ref');
     table.text('title');
+    table.text('brand');
+    table.text('pack');
     table.text('url');
     table.integer('price');
     table.integer('mrp');

@@ -1,4 +1,11 @@
-const LOG_TABLES = ['products', 'product_merges', 'product_words', 'barcodes', 'decisions'];
+const LOG_TABLES = [
+  'products',
+  'product_merges',
+  'product_members',
+  'product_words',
+  'barcodes',
+  'decisions',
+];
 
 /** A table whose rows belong to a change, and count only once that change is published. */
 const createLogTable = (db, name, addColumns) =>
@@ -58,6 +65,14 @@ export async function up(db) {
   await createLogTable(db, 'product_merges', (table) => {
     table.text('product_id').notNullable();
     table.text('into_id');
+  });
+
+  // Listings that joined a product and say more than it does. They veto those that conflict.
+  await createLogTable(db, 'product_members', (table) => {
+    table.text('product_id').notNullable();
+    table.text('store_id').notNullable();
+    table.text('listing_id');
+    addListingText(table);
   });
 
   // More search words for a product, from the titles of the listings that joined it.
