@@ -2,13 +2,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { DIRECTORY_FILE } from '../server/places/directory.js';
+import { kmBetween } from '../server/places/distance.js';
 import { byLongestPrefix, commonest } from '../server/places/prefixes.js';
 
 const AGREEMENT_KM = 10;
 const MIN_REACH_KM = 12;
 const REACH_IN_SPREADS = 3.5;
 const MIN_NEIGHBOURS = 5;
-const KM_PER_DEGREE = 111.2;
 
 const HEADER = [
   '# Derived by scripts/derive-pins.js, with names and points changed; see docs/places.md.',
@@ -32,26 +32,35 @@ function groupBy(items, keyOf) {
 
 const median = (values) => values.toSorted((a, b) => a - b)[Math.floor(values.length / 2)];
 const middle = (points) => ({
-  lat: median(points.map(({ lat }) => lat)),
-  lng: median(points.map(({ lng }) => lng)),
+  latitude: median(points.map(({ latitude }) => latitude)),
+  longitude: median(points.map(({ longitude }) => longitude)),
 });
-const kmBetween = (a, b) =>
-  KM_PER_DEGREE * Math.hypot(a.lat - b.lat, (a.lng - b.lng) * Math.cos((a.lat * Math.PI) / 180));
-const inIndia = ({ lat, lng }) => lat > 6 && lat < 37 && lng > 68 && lng < 98;
+const inIndia = ({ latitude, longitude }) =>
+  latitude > 6 && latitude < 37 && longitude > 68 && longitude < 98;
 
 /** GeoNames has a row for each post office, and a PIN has several. */
 function readOffices(folder) {
   const rows = readFileSync(path.join(folder, 'data/IN.txt'), 'utf8').trimEnd().split('\n');
   return rows.map((row) => {
-    const [, pin, , state, , district, , , , lat, lng, accuracy] = row.split('\t');
-    return { pin, state, district, lat: Number(lat), lng: Number(lng), accuracy: Number(accuracy) };
+    const [, pin, , state, , district, , , , latitude, longitude, accuracy] = row.split('\t');
+    return {
+      pin,
+      state,
+      district,
+      latitude: Number(latitude),
+      longitude: Number(longitude),
+      accuracy: Number(accuracy),
+    };
   });
 }
 
 /** The package's data is one object literal in a module, which is read as JSON and never run. */
 function readGeocodes(folder) {
   const source = readFileSync(path.join(folder, 'src/pincode.js'), 'utf8');
-  return JSON.parse(source.slice(source.indexOf('{'), source.lastIndexOf('}') + 1));
+  const byPin = JSON.parse(source.slice(source.indexOf('{'), source.lastIndexOf('}') + 1));
+  return new Map(
+    Object.entries(byPin).map(([pin, { lat, lng }]) => [pin, { latitude: lat, longitude: lng }]),
+  );
 }
 
 function describe(pin, offices, geocode) {
@@ -107,7 +116,7 @@ function neighboursOf(place, sortingDistrict) {
 
 function derive(offices, geocodes) {
   const places = [...groupBy(offices, ({ pin }) => pin)]
-    .map(([pin, ownOffices]) => describe(pin, ownOffices, geocodes[pin]))
+    .map(([pin, ownOffices]) => describe(pin, ownOffices, geocodes.get(pin)))
     .sort((a, b) => a.pin - b.pin);
   const districts = groupBy(places, ({ pin }) => pin.slice(0, 3));
 
@@ -124,8 +133,8 @@ if (!pincodeDistance) {
 }
 
 const places = derive(readOffices(postalCodes), readGeocodes(pincodeDistance));
-const rows = places.map(({ pin, city, state, lat, lng }) =>
-  [pin, city, state, lat.toFixed(4), lng.toFixed(4)].join('\t'),
+const rows = places.map(({ pin, city, state, latitude, longitude }) =>
+  [pin, city, state, latitude.toFixed(4), longitude.toFixed(4)].join('\t'),
 );
 writeFileSync(DIRECTORY_FILE, [...HEADER, ...rows, ''].join('\n'));
 
