@@ -1,5 +1,5 @@
-import { isPlausiblePrice } from '../matching/index.js';
 import { chunks } from './batches.js';
+import { priceChecker } from './prices.js';
 
 const PRODUCTS_A_BATCH = 1000;
 
@@ -33,24 +33,6 @@ export function placementColumns({ entry, linked, doubts }) {
   };
 }
 
-/** For each product, each store's middle price, leaving out those that their own MRP belies. */
-function usualPrices(rows) {
-  const byProduct = new Map();
-  for (const { product_id: productId, store_id: storeId, price, mrp } of rows) {
-    if (!byProduct.has(productId)) byProduct.set(productId, new Map());
-    if (!isPlausiblePrice({ price, mrp, others: [] })) continue;
-    const byStore = byProduct.get(productId);
-    if (byStore.has(storeId)) byStore.get(storeId).push(price);
-    else byStore.set(storeId, [price]);
-  }
-  for (const byStore of byProduct.values()) {
-    for (const [storeId, prices] of byStore) {
-      byStore.set(storeId, prices.sort((a, b) => a - b)[prices.length >> 1]);
-    }
-  }
-  return byProduct;
-}
-
 /**
  * These products' rows, each with the `others` prices and whether it is `held` for being implausible
  * beside them. That is worked out at each reading, so it does not depend on which feed came first.
@@ -58,14 +40,17 @@ function usualPrices(rows) {
 async function vettedRows(db, productIds, columns) {
   const rows = await currentFeedRows(db)
     .whereIn('product_id', productIds)
-    .select('product_id', 'store_id', 'listing_id', 'price', 'mrp', 'linked', ...columns);
-  const usual = usualPrices(rows);
-  for (const row of rows) {
-    row.others = [];
-    for (const [storeId, price] of usual.get(row.product_id)) {
-      if (storeId !== row.store_id) row.others.push(price);
+    .select('product_id', 'store_id as storeId', 'listing_id', 'price', 'mrp', 'linked')
+    .select(columns);
+  const byProduct = new Map(productIds.map((id) => [id, []]));
+  for (const row of rows) byProduct.get(row.product_id).push(row);
+  for (const ofProduct of byProduct.values()) {
+    const check = priceChecker(ofProduct);
+    for (const row of ofProduct) {
+      const { others, isPlausible } = check(row);
+      row.others = others;
+      row.held = !row.linked && !isPlausible;
     }
-    row.held = !row.linked && !isPlausiblePrice(row);
   }
   return rows;
 }
@@ -79,11 +64,12 @@ export async function readFeedRows(db, productIds, { pricesOnly } = {}) {
   const rows = await vettedRows(db, productIds, pricesOnly ? PRICE_COLUMNS : OFFER_COLUMNS);
   return rows.map((row) => ({
     productId: row.product_id,
-    storeId: row.store_id,
+    storeId: row.storeId,
     listingId: row.listing_id,
     price: row.price,
     mrp: row.mrp,
     held: row.held,
+    linked: row.linked === 1,
     inStock: row.in_stock === 1,
     pins: readPins(row.pins),
     fetchedAt: row.fetched_at,
@@ -96,7 +82,7 @@ export async function readFeedRows(db, productIds, { pricesOnly } = {}) {
 
 /** The stored rows of these products whose price is implausible, each with the `others` prices. */
 export async function* readHeldRows(db, productIds) {
-  const columns = ['feed_id', 'position', 'title', 'brand', 'pack', 'url'];
+  const columns = ['feed_id', 'position', 'store_id', 'title', 'brand', 'pack', 'url'];
   for (const batch of chunks(productIds, PRODUCTS_A_BATCH)) {
     yield* (await vettedRows(db, batch, columns)).filter((row) => row.held);
   }

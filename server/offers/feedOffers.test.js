@@ -96,6 +96,16 @@ test("a feed's implausible price is unconfirmed, and no list shows it", async (t
   assert.equal(items[0].lowestPrice, 31);
 });
 
+test('a linked price is trusted when the next feed numbers its rows afresh', async (t) => {
+  const feed = (id) => ['store,id,title,price,mrp', `apollo,${id},${TITLE},2.10,34`];
+  const database = emptyDatabase();
+  await importFeed(database, feed(1));
+  await runCli(['link', 'apollo', '1', DOLO], { env: databaseEnv(database) });
+  await importFeed(database, feed(2));
+  const { offers } = await (await testServer(t, { database })).compare(DOLO, '560001');
+  assert.deepEqual(columns(offers, 'price'), [[2.1]]);
+});
+
 test("a feed's unsure match is unconfirmed until the operator rules it out", async (t) => {
   const server = await serverWithFeed(t, [
     'store,id,title,price',
