@@ -1,16 +1,22 @@
-import { BATCH_ROWS, writeAndGiveWay } from './batches.js';
+import { writeAndGiveWay } from './batches.js';
 import { derivedColumns, entryFromRow } from './entries.js';
 import { MATCHER_VERSION } from './matcherVersion.js';
 
-/** Stores afresh the words and keys that another version worked out, so that servers start fast. */
-export async function rederiveProducts(db) {
+// Few enough that a server which does this between requests keeps answering.
+const ROWS_A_WRITE = 100;
+
+/**
+ * Stores afresh the words and keys that another version worked out, so that servers start fast.
+ * Each row names its version, so this can stop anywhere, and run beside any other process.
+ */
+export async function rederiveProducts(db, { signal } = {}) {
   let after = [0, 0];
-  for (;;) {
+  while (!signal?.aborted) {
     const rows = await db('products')
       .whereRaw('(change_id, position) > (?, ?)', after)
       .whereNot('matcher', MATCHER_VERSION)
       .orderBy(['change_id', 'position'])
-      .limit(BATCH_ROWS / 2);
+      .limit(ROWS_A_WRITE);
     if (rows.length === 0) return;
     const updates = rows.map((row) => [row, derivedColumns(entryFromRow(row))]);
     await writeAndGiveWay(db, async (trx) => {

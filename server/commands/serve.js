@@ -1,4 +1,5 @@
 import { setFlagsFromString } from 'node:v8';
+import { rederiveProducts } from '../catalogue/rederive.js';
 import { startServer } from '../server.js';
 
 const stopSignal = () =>
@@ -18,6 +19,12 @@ export async function run(args, options, context) {
   console.log(`Data: ${config.database.file ?? 'PostgreSQL (DATABASE_URL)'}`);
   if (server.metricsUrl) console.log(`Metrics: ${server.metricsUrl}/metrics`);
 
+  const closing = new AbortController();
+  const rederiving = rederiveProducts(await context.db(), closing).catch((err) =>
+    logger.error({ err }, 'storing the search words failed'),
+  );
+
   logger.info({ signal: await stopping }, 'finishing the requests in flight');
-  await server.close();
+  closing.abort();
+  await Promise.all([server.close(), rederiving]);
 }

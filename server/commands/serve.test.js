@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { emptyDatabase, testDatabase } from '../testing/database.js';
 import { runCli, startServerProcess } from '../testing/serverProcess.js';
-import { DOLO, apiClient, databaseEnv, eventually } from '../testing/testServer.js';
+import { DOLO, apiClient, databaseEnv, eventually, importFeed } from '../testing/testServer.js';
 
 async function serve(t, options) {
   const server = await startServerProcess(options);
@@ -45,6 +45,18 @@ test('SIGTERM lets a comparison in flight finish', async (t) => {
   const last = JSON.parse((await response.text()).trim().split('\n').at(-1));
   assert.ok(last.done && last.offers.length > 0);
   assert.equal((await stopped).code, 0);
+});
+
+test('a server stores the words and keys that it had to work out after an upgrade', async (t) => {
+  const database = emptyDatabase();
+  await importFeed(database, ['store,title,price', 'apollo,Zorvita Zinc 50 mg 60 Tablets,200']);
+  const db = await testDatabase(t, database);
+  const current = await db('products');
+  await db('products').update({ matcher: 'old', words: ' x ', other_words: ' x ', keys: '[]' });
+
+  await serve(t, { env: databaseEnv(database) });
+  await eventually(async () => (await db('products').first()).matcher !== 'old');
+  assert.deepEqual(await db('products'), current);
 });
 
 test('kill -9 under load loses no click that was acknowledged', async (t) => {
