@@ -8,7 +8,7 @@ const LOOKALIKES = listOf(`tried, timed, street, streets, strong, string, summit
 
 // The safety screen misses some crises, so every answer gives the numbers.
 const HELP = 'In an emergency call 112, and in distress call 14416 (Tele-MANAS).';
-const CAUTION = `Check with a doctor before starting a supplement, and about anything that lasts. ${HELP}`;
+const CAUTION = `Check with a doctor before starting a supplement, and about any symptom that lasts. ${HELP}`;
 const NOTHING_FITS =
   'None of our notes fits that question. Try naming a goal, such as sleep, immunity or strong ' +
   `bones, or a nutrient, such as iron. For a health problem, please see a doctor. ${HELP}`;
@@ -51,5 +51,8 @@ export function findNotes(question) {
     .map(({ note }) => note);
 }
 
-export const summaryOf = (notes) =>
-  notes.length > 0 ? [...notes.map((note) => note.text), CAUTION].join('\n\n') : NOTHING_FITS;
+export function summaryOf(notes) {
+  if (notes.length === 0) return NOTHING_FITS;
+  const lead = `Worth knowing about: ${notes.map((note) => note.name).join(', ')}.`;
+  return [lead, ...notes.map((note) => note.text), CAUTION].join('\n\n');
+}

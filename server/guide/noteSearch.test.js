@@ -27,6 +27,10 @@ test('each note comes first for its own name', () => {
   for (const { name } of NOTES) assert.equal(namesFor(`tell me about ${name}`)[0], name);
 });
 
+test('the summary opens by naming its notes', () => {
+  assert.match(summaryOf(findNotes('strong bones')), /^Worth knowing about: Calcium, Vitamin D\./);
+});
+
 test('the summary says so when nothing fits', () => {
   assert.match(summaryOf([]), /^None of our notes fits/);
 });
