@@ -1,8 +1,8 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadows, space } from '../styles';
 
-/** A centred card over the screen. Android's back button and Escape close it. */
-const Dialog = ({ visible, label, onClose, children }) => (
+/** A centred card over the screen. Android's back button and Escape close it. `footer` stays in view. */
+const Dialog = ({ visible, label, onClose, footer, children }) => (
   <Modal
     visible={visible}
     transparent
@@ -14,6 +14,7 @@ const Dialog = ({ visible, label, onClose, children }) => (
     <View style={styles.scrim}>
       <View style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </View>
   </Modal>
@@ -34,6 +35,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.bar,
     backgroundColor: colors.surface,
     ...shadows.floating,
+  },
+  footer: {
+    paddingHorizontal: space.xl,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
   },
   content: { padding: space.xl, gap: space.md },
 });

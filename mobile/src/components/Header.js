@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, widths } from '../styles';
+import { colors, space } from '../styles';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-/** The white bar. `title` is text or an element; `children` stand on a second line. */
-const Header = ({ title, onBack, actions, children }) => {
+/**
+ * The white bar. `title` is text or an element, `children` stand on a second line, and `measure` is
+ * the width of the content below.
+ */
+const Header = ({ title, onBack, actions, measure, children }) => {
   const { top } = useSafeAreaInsets();
 
   return (
     <View style={[styles.bar, { paddingTop: top }]}>
-      <View style={[styles.line, onBack && styles.lineWithBack]}>
+      <View style={[styles.line, measure, onBack && styles.lineWithBack]}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View style={styles.title}>
           {typeof title === 'string' ? (
@@ -23,7 +26,7 @@ const Header = ({ title, onBack, actions, children }) => {
         </View>
         {actions}
       </View>
-      {children && <View style={styles.below}>{children}</View>}
+      {children && <View style={[styles.below, measure]}>{children}</View>}
     </View>
   );
 };
@@ -31,7 +34,6 @@ const Header = ({ title, onBack, actions, children }) => {
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.hairline },
   line: {
-    ...widths.page,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 56,
@@ -39,7 +41,7 @@ const styles = StyleSheet.create({
   },
   lineWithBack: { paddingLeft: space.sm, paddingRight: space.md },
   title: { flex: 1, marginRight: space.sm },
-  below: { ...widths.page, paddingHorizontal: space.side, paddingBottom: space.sm },
+  below: { paddingHorizontal: space.side, paddingBottom: space.sm },
 });
 
 export default Header;

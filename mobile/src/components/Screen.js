@@ -13,6 +13,7 @@ import Header from './Header';
 const Screen = ({ title, onBack, actions, belowHeader, footer, scroll = true, wide, children }) => {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const measure = wide || !scroll ? widths.page : widths.column;
   const clearance = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -24,14 +25,14 @@ const Screen = ({ title, onBack, actions, belowHeader, footer, scroll = true, wi
     <View style={[styles.screen, clearance]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {Boolean(title) && (
-          <Header title={title} onBack={onBack} actions={actions}>
+          <Header title={title} onBack={onBack} actions={actions} measure={measure}>
             {belowHeader}
           </Header>
         )}
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, wide ? widths.page : widths.column]}
+            contentContainerStyle={[styles.content, measure]}
           >
             {children}
           </ScrollView>

@@ -2,7 +2,14 @@ import { DAY_MS, MINUTE_MS } from '../../../rules/time.js';
 import { VITAMIN_C, offerFor } from '../testing/fixedData';
 import { arrange, summarise } from './comparison';
 import { comparisonText } from './comparisonText';
-import { discountText, etaText, feeText, momentText, speedCostText } from './offerText';
+import {
+  deliveredPriceText,
+  discountText,
+  etaText,
+  feeText,
+  momentText,
+  speedCostText,
+} from './offerText';
 import { comparePacks } from './packs';
 import { explainNoOffers } from './storeReasons';
 
@@ -76,6 +83,12 @@ describe('wording', () => {
       'Free delivery',
       '+ ₹40 delivery',
     ]);
+  });
+
+  it('adds a known fee to the price', () => {
+    expect(deliveredPriceText({ price: 27.1, fees: { delivery: 40.2 } })).toBe(
+      '₹67.30 with delivery',
+    );
   });
 
   it('dates a price in Indian time', () => {

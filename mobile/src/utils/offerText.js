@@ -28,6 +28,10 @@ export function feeText({ fees }) {
   return fees.delivery === 0 ? 'Free delivery' : `+ ${formatRupees(fees.delivery)} delivery`;
 }
 
+/** "₹67 with delivery", for an offer that has a fee. */
+export const deliveredPriceText = ({ price, fees }) =>
+  `${formatRupees(toRupees(toPaise(price) + toPaise(fees.delivery)))} with delivery`;
+
 export const unitPriceText = (unitPrice) =>
   unitPrice && `${formatRupees(unitPrice.amount)}/${unitPrice.per}`;
 

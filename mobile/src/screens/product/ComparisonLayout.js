@@ -43,7 +43,7 @@ const ComparisonLayout = ({ overview, offers, bar, pull, touchHandlers }) => {
 
 const styles = StyleSheet.create({
   panes: { ...widths.page, flex: 1, flexDirection: 'row' },
-  side: { width: '50%', maxWidth: 440 },
+  side: { width: '50%', maxWidth: 400 },
   main: { flex: 1 },
   content: { gap: space.md, paddingHorizontal: space.side, paddingVertical: space.lg },
   floating: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },

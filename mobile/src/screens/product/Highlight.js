@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { formatRupees } from '../../../../rules/money.js';
+import { isFast } from '../../../../rules/offers.js';
 import { storeName } from '../../../../rules/stores.js';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Touchable from '../../components/Touchable';
 import { useLayout } from '../../hooks/useLayout';
-import { colors, space, tones } from '../../styles';
-import { feeText, hasFee } from '../../utils/offerText';
+import { colors, space } from '../../styles';
+import { deliveredPriceText, feeText, hasFee } from '../../utils/offerText';
 import { unbrokenTimes } from '../../utils/text';
 import Placeholder from './Placeholder';
 
@@ -32,7 +33,7 @@ const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
 
   const price = formatRupees(offer.price);
   const store = storeName(offer.storeId);
-  const fee = feeText(offer) ?? 'Fees may apply';
+  const fee = hasFee(offer) ? deliveredPriceText(offer) : (feeText(offer) ?? 'Fees may apply');
   return (
     <Touchable
       label={`${title}: ${price}, ${store}. ${line}. ${fee}. Show details`}
@@ -47,10 +48,17 @@ const Highlight = ({ title, tone, icon, offer, line, note, onPress }) => {
       <AppText variant="caption" strong>
         {store}
       </AppText>
-      <AppText variant={narrow ? 'small' : 'caption'} color={tones[tone].text}>
+      <AppText
+        variant={narrow ? 'small' : 'caption'}
+        color={isFast(offer) ? colors.accentPressed : colors.secondary}
+      >
         {unbrokenTimes(line)}
       </AppText>
-      <AppText variant="small" color={hasFee(offer) ? colors.warning : colors.secondary}>
+      <AppText
+        variant="small"
+        strong={hasFee(offer)}
+        color={hasFee(offer) ? colors.warning : colors.secondary}
+      >
         {fee}
       </AppText>
     </Touchable>

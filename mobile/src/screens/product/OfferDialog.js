@@ -42,7 +42,12 @@ const OfferDialog = ({ offer, pin, onGo, onClose }) => {
   };
 
   return (
-    <Dialog visible label={`Offer from ${store}`} onClose={onClose}>
+    <Dialog
+      visible
+      label={`Offer from ${store}`}
+      onClose={onClose}
+      footer={<Button title="Go to store" icon="open-outline" onPress={handleGo} />}
+    >
       <View style={styles.top}>
         <StoreMark storeId={offer.storeId} />
         <AppText variant="section" heading={2} style={styles.grow}>
@@ -67,7 +72,6 @@ const OfferDialog = ({ offer, pin, onGo, onClose }) => {
           {notice}
         </AppText>
       ))}
-      <Button title="Go to store" icon="open-outline" onPress={handleGo} />
     </Dialog>
   );
 };

@@ -8,18 +8,54 @@ import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { useLayout } from '../../hooks/useLayout';
-import { colors, space } from '../../styles';
+import { colors, sizes, space } from '../../styles';
 import { etaText } from '../../utils/offerText';
 import OfferFacts from './OfferFacts';
 import OfferPrice from './OfferPrice';
 import StoreMark from './StoreMark';
 
 const OfferRow = ({ offer, now, isCheapest, isFastest, partial, onGo, onInspect }) => {
-  const { narrow, largeText } = useLayout();
+  const { width, narrow, largeText } = useLayout();
   const store = storeName(offer.storeId);
   const badged = isCheapest || isFastest || offer.stale;
   const quick = isBuyable(offer) && isFast(offer);
   const soFar = partial ? ' so far' : '';
+  const oneLine = !largeText && width >= sizes.page;
+
+  const seller = (
+    <>
+      <StoreMark storeId={offer.storeId} muted={!offer.inStock} />
+      <View style={styles.store}>
+        <AppText strong heading={2} color={offer.inStock ? colors.text : colors.secondary}>
+          {store}
+        </AppText>
+        <AppText
+          variant="caption"
+          strong={quick}
+          color={quick ? colors.accentPressed : colors.secondary}
+        >
+          {offer.inStock ? etaText(offer) : 'Out of stock'}
+        </AppText>
+      </View>
+    </>
+  );
+  const facts = (
+    <OfferFacts
+      offer={offer}
+      withMrp={narrow}
+      onPress={onInspect}
+      style={!largeText && styles.facts}
+    />
+  );
+  const go = (
+    <Button
+      title="Go to store"
+      label={`Go to store: ${store}`}
+      variant={offer.inStock ? 'secondary' : 'neutral'}
+      compact
+      onPress={() => onGo(offer)}
+    />
+  );
 
   return (
     <Card
@@ -35,38 +71,28 @@ const OfferRow = ({ offer, now, isCheapest, isFastest, partial, onGo, onInspect 
           )}
         </View>
       )}
-      <View style={styles.top}>
-        <StoreMark storeId={offer.storeId} muted={!offer.inStock} />
-        <View style={styles.store}>
-          <AppText strong heading={2} color={offer.inStock ? colors.text : colors.secondary}>
-            {store}
-          </AppText>
-          <AppText
-            variant="caption"
-            strong={quick}
-            color={quick ? colors.accentPressed : colors.secondary}
-          >
-            {offer.inStock ? etaText(offer) : 'Out of stock'}
-          </AppText>
+      {oneLine ? (
+        <View style={styles.line}>
+          <View style={[styles.top, styles.storeColumn]}>{seller}</View>
+          {facts}
+          <View style={styles.priceColumn}>
+            <OfferPrice offer={offer} />
+          </View>
+          {go}
         </View>
-        {!largeText && <OfferPrice offer={offer} bare={narrow} />}
-      </View>
-      {largeText && <OfferPrice offer={offer} inline />}
-      <View style={largeText ? styles.stacked : styles.bottom}>
-        <OfferFacts
-          offer={offer}
-          withMrp={narrow}
-          onPress={onInspect}
-          style={!largeText && styles.facts}
-        />
-        <Button
-          title="Go to store"
-          label={`Go to store: ${store}`}
-          variant={offer.inStock ? 'secondary' : 'neutral'}
-          compact
-          onPress={() => onGo(offer)}
-        />
-      </View>
+      ) : (
+        <>
+          <View style={styles.top}>
+            {seller}
+            {!largeText && <OfferPrice offer={offer} bare={narrow} />}
+          </View>
+          {largeText && <OfferPrice offer={offer} inline />}
+          <View style={largeText ? styles.stacked : styles.bottom}>
+            {facts}
+            {go}
+          </View>
+        </>
+      )}
     </Card>
   );
 };
@@ -86,6 +112,9 @@ const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   store: { flex: 1 },
   bottom: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  storeColumn: { width: 176 },
+  priceColumn: { minWidth: 116 },
   stacked: { gap: space.sm },
   facts: { flex: 1 },
 });
