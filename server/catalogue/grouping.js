@@ -18,7 +18,8 @@ const isStarter = (entry) => entry.source.storeId === null;
  */
 export function createGrouping(mirror) {
   const { shelf, decisions, members } = mirror;
-  const fresh = createShelf({ firstRank: shelf.entries.length, partsKept: 1 });
+  const firstRank = shelf.entries.length;
+  const fresh = createShelf({ firstRank, partsKept: 1 });
   const products = [];
   const merges = new Map();
   const barcodes = new Map();
@@ -39,7 +40,7 @@ export function createGrouping(mirror) {
     const keys = matchKeys(parts, listing);
     const owners = listing.barcodes.map(ownerOf).filter(Boolean);
     const candidates = new Set([...owners, ...shelf.candidates(keys), ...fresh.candidates(keys)]);
-    const weighed = { same: [], unsure: [] };
+    const weighed = { keys, same: [], unsure: [] };
     for (const entry of candidates) {
       if (entry === own || merges.get(entry)) continue;
       const codes = owners.includes(entry)
@@ -126,18 +127,22 @@ export function createGrouping(mirror) {
 
     const made = shelf.madeFrom(storeId, listing) ?? fresh.madeFrom(storeId, listing);
     const own = made && resolve(made) === made ? made : undefined;
-    const { same, unsure, overruled } = weighCandidates(listing, parts, own, unlinked);
+    const { keys, same, unsure, overruled } = weighCandidates(listing, parts, own, unlinked);
     const matches = same.length > 1 ? withoutOutcasts(same) : same;
     const chosen =
       matches.length > 0 && choose(matches, parts, unlinked.has(own) ? undefined : own);
-    if (chosen && chosen !== made) {
+    if (chosen) {
+      if (chosen === made) return { entry: chosen, doubts: [] };
       learnWords(chosen, [listing.title]);
       admit(chosen, storeId, listing, parts);
+      const joined = { keys, products: products.length, unsaved: unsaved.get(chosen) };
+      return { entry: chosen, doubts: [], joined };
     }
-    if (chosen) return { entry: chosen, doubts: [], joined: chosen !== made };
 
     const reasonOf = ({ reason }) => (matches.length > 1 ? AMBIGUOUS : reason);
-    const doubts = (matches.length > 0 ? matches : unsure)
+    // A doubt between two products is the newer one's, so that `review` lists it once.
+    const older = unsure.filter(({ entry }) => !made || entry.rank < made.rank);
+    const doubts = (matches.length > 0 ? matches : older)
       .sort((a, b) => a.entry.rank - b.entry.rank)
       .slice(0, MAX_DOUBTS)
       .map((match) => ({ entry: match.entry, reason: reasonOf(match) }));
@@ -164,7 +169,7 @@ export function createGrouping(mirror) {
 
     /**
      * `{ entry, doubts, linked, joined }`. `doubts` are `{ entry, reason }` for products that the
-     * listing may be. `joined` means that it matched a product made from another listing. `entry`
+     * listing may be. `joined` is set if it matched a product made from another listing. `entry`
      * is missing only if the operator unlinked the listing from its own product.
      */
     place(storeId, listing) {
@@ -174,6 +179,13 @@ export function createGrouping(mirror) {
       }
       return placement;
     },
+
+    /** Whether a listing that joined a product may be placed otherwise after what has come since. */
+    isOvertaken: ({ entry, joined }) =>
+      Boolean(joined) &&
+      (Boolean(merges.get(entry)) ||
+        unsaved.get(entry) !== joined.unsaved ||
+        fresh.candidates(joined.keys).some(({ rank }) => rank >= firstRank + joined.products)),
 
     /** Whether a listing that is already one of the product's may stay there. */
     keep(entry, storeId, listing) {

@@ -66,7 +66,11 @@ export function createMembers({ shelf, decisions }) {
     /** The products with a member that does not stand, whose rows need another look. */
     contestedIds: () =>
       [...recorded]
-        .filter(([entry, members]) => standing(entry).length < members.length)
+        .filter(([entry, members]) =>
+          members.length > 1
+            ? standing(entry).length < members.length
+            : isRuledOut(members[0], entry),
+        )
         .map(([entry]) => entry.product.id),
   };
 }

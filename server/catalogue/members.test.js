@@ -72,6 +72,16 @@ for (const [part, [plain, first, second]] of Object.entries(TRIPLES)) {
   });
 }
 
+test('a plain listing joins neither of two products, even if one comes after it', async (t) => {
+  const shop = await openShop(t);
+  await shop.load({
+    'apollo.csv': feed('jar', JAR),
+    'netmeds.csv': feed('plain', PLAIN),
+    'zepto.csv': feed('refill', REFILL),
+  });
+  assert.equal(new Set(await idsOf(shop, 'jar', 'plain', 'refill')).size, 3);
+});
+
 test('a barcode does not bring conflicting listings together', async (t) => {
   const shop = await openShop(t);
   for (const [store, strength] of Object.entries({ apollo: '', netmeds: 100, zepto: 300 })) {

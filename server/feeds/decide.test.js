@@ -26,6 +26,18 @@ test('an unsure listing is reviewed, and a link moves it and its product id at o
   assert.deepEqual(await shop.offers(own.id), ['zepto 3100']);
 });
 
+test('a doubt between two products is listed once, also after a re-import', async (t) => {
+  const shop = await openShop(t);
+  for (const price of [200, 201]) {
+    await shop.load({ 'apollo.csv': feed(`a1,Zorvita Zinc 50 mg 60 Tablets,${price}`) });
+    await shop.load({ 'zepto.csv': feed(`z1,Zorvita Zinc 50 mg Tablets,${price}`) });
+    assert.deepEqual(
+      (await shop.reviews()).map(({ listing }) => listing.id),
+      ['z1'],
+    );
+  }
+});
+
 test('a link outlasts re-imports, but does not follow its id to another product', async (t) => {
   const shop = await openShop(t);
   await shop.load({ 'zepto.csv': feed(`z1,${VAGUE},31`) });

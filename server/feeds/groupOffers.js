@@ -28,7 +28,7 @@ export function groupOffers(mirror, offers, report) {
   });
   for (const [index, listing] of listings.entries()) {
     // A product made later in this import may match as well as the one that the listing joined.
-    const placement = placements[index].joined ? place(listing) : placements[index];
+    const placement = grouping.isOvertaken(placements[index]) ? place(listing) : placements[index];
     for (const offer of listing) offer.placement = placement;
   }
   return grouping;
