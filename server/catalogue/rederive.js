@@ -1,9 +1,11 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { writeAndGiveWay } from './batches.js';
 import { derivedColumns, entryFromRow } from './entries.js';
 import { MATCHER_VERSION } from './matcherVersion.js';
 
-// Few enough that a server which does this between requests keeps answering.
+// A server does this between requests, and must keep answering them.
 const ROWS_A_WRITE = 100;
+const PAUSE_MS = 5;
 
 /**
  * Stores afresh the words and keys that another version worked out, so that servers start fast.
@@ -25,5 +27,6 @@ export async function rederiveProducts(db, { signal } = {}) {
       }
     });
     after = [rows.at(-1).change_id, rows.at(-1).position];
+    await pause(PAUSE_MS);
   }
 }
