@@ -9,6 +9,7 @@ const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure
 const MOST_CONTAINERS = 24;
 const DESCRIBING = new Set(['ingredient', 'claim', 'filler']);
 
+const isQuantifier = ({ text }) => text === 'of' || text === '100' || text === '%';
 const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
 
 /** In "Oflox 200 OZ Tablet" and "Telma 40 CT Tablet" the letters are a suffix, not a unit. */
@@ -38,12 +39,12 @@ function readMeasure(tokens, at, earlier) {
   const to = fluid ? at + 2 : at + 1;
   const unit = units.MEASURE_UNITS.get(tokens[to]?.text);
   if (!unit) return null;
-  const after = tokens[to + 1];
   const lead = tokens[at - 1]?.text;
   if ((lead === '/' && earlier?.type === 'strength' && value <= 15) || lead === 'per') {
     return amountOf('per', value, unit, at - 1, to);
   }
-  const subject = after?.text === 'of' ? tokens[to + 2] : after;
+  // "3 g of 100% creatine".
+  const subject = tokens.slice(to + 1, to + 5).find((token) => !isQuantifier(token));
   const mostInServing = subject?.text.startsWith('carb') ? 300 : 99;
   if (unit === 'g' && value <= mostInServing && units.PER_SERVING.has(subject?.text)) {
     return amountOf(subject.text === 'protein' ? 'protein' : 'noise', value, unit, at, to);
@@ -81,7 +82,8 @@ function readCount(tokens, at) {
   const next = tokens[at + 1];
   const marked =
     next.text === "'s" ||
-    (next.text === 's' && next.glued) ||
+    (next.text === 's' &&
+      (next.glued || (isCountable(tokens[at - 1]) && isEdge(tokens[at + 2])))) ||
     (/^(n|each|veg)$/.test(next.text) && isEdge(tokens[at + 2])) ||
     units.PIECES.has(next.text) ||
     (next.text === 'strips' && value > MOST_CONTAINERS) ||
@@ -89,7 +91,7 @@ function readCount(tokens, at) {
   if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
   let to = at + 1;
   // A count that opens a clause may name its product again: ", 60 Fish Oil Capsules".
-  const opensClause = isBreak(tokens[at - 1]);
+  const opensClause = isBreak(tokens[at - 1]) || tokens[at - 1]?.text === 'of';
   while (to < at + 5 && isCountAdjective(tokens[to], opensClause)) to++;
   return isCountable(tokens[to]) ? amountOf('count', value, tokens[to].term.word, at, to) : null;
 }

@@ -1,25 +1,29 @@
-import { BRAND_TREE, longestPhrase } from './lexicon.js';
+import { BRAND_TREE, longestPhrase, MAKER_TREE } from './lexicon.js';
 import { remember } from './remember.js';
 import { cleanText, isBreak, isNumber, isWord, split } from './tokens.js';
 import * as brands from './vocabulary/brands.js';
 import { entriesOf, setOf } from './vocabulary/list.js';
 import { BRAND_SUFFIXES } from './vocabulary/wording.js';
 
-const MAKERS = setOf(brands.MAKERS);
 const COMPANY_WORDS = setOf(brands.COMPANY_WORDS);
 const NO_BRANDS = setOf(brands.NO_BRANDS);
 const HONORIFICS = setOf(brands.HONORIFICS);
 const SUFFIXES = setOf(BRAND_SUFFIXES);
 const OPENERS = setOf('the new buy');
+// "Baidyanath (Nagpur)" and "Bio - Oil".
+const GAPS = new Set(['(', ' -', '- ']);
 const INITIALS = new Map(Object.entries(brands.BRAND_INITIALS));
 
+const wordsByBrand = (list) => new Map(entriesOf(list).map(([brand, ...words]) => [brand, words]));
+
 /** Each trade name's ingredients. */
-export const FORMULAS = new Map(
-  entriesOf(brands.TRADE_NAMES).map(([brand, ...formula]) => [brand, formula]),
-);
+export const FORMULAS = wordsByBrand(brands.TRADE_NAMES);
+export const OWN_LINES = wordsByBrand(brands.OWN_LINES);
+
+const phraseAt = (tree, tokens, at) => longestPhrase(tree.get(tokens[at]?.text), tokens, at, GAPS);
 
 function listedAt(tokens, at) {
-  const phrase = longestPhrase(BRAND_TREE.get(tokens[at]?.text), tokens, at);
+  const phrase = phraseAt(BRAND_TREE, tokens, at);
   if (phrase) return { id: phrase.term.word, last: phrase.last };
   const id = INITIALS.get(tokens[at]?.text);
   return id ? { id, last: at } : null;
@@ -32,10 +36,11 @@ const isOwnWord = (token) =>
 function firstOfBrand(tokens) {
   let at = 0;
   while (at < tokens.length - 1 && !listedAt(tokens, at)) {
-    const { text } = tokens[at];
-    const isOwner = MAKERS.has(text) && (isOwnWord(tokens[at + 1]) || listedAt(tokens, at + 1));
-    if (!(OPENERS.has(text) || isOwner || !(isWord(tokens[at]) || isNumber(tokens[at])))) break;
-    at++;
+    const token = tokens[at];
+    const past = phraseAt(MAKER_TREE, tokens, at)?.last + 1;
+    if (past && (isOwnWord(tokens[past]) || listedAt(tokens, past))) at = past;
+    else if (OPENERS.has(token.text) || !(isWord(token) || isNumber(token))) at++;
+    else break;
   }
   return at;
 }
@@ -79,6 +84,17 @@ export function leadingBrand(tokens, { isNamed = false } = {}) {
   return { id, isListed: Boolean(listed), isOwn, first, last, next, suffixes };
 }
 
+/** A title's `{ text, words }`, with "Junior Horlicks" turned into "Horlicks Junior". */
+export function withBrandFirst(text) {
+  const tokens = split(text);
+  const listed =
+    tokens[0]?.term.group === 'audience' && !listedAt(tokens, 0) && listedAt(tokens, 1);
+  if (!listed) return { text, words: tokens };
+  const [start, end] = [tokens[1].start, tokens[listed.last].end];
+  const turned = `${text.slice(start, end)} ${text.slice(0, start).trim()}${text.slice(end)}`;
+  return { text: turned, words: split(turned) };
+}
+
 /** A store's brand field: the name in it, and whether that is only the company behind the brand. */
 export const readBrandField = remember((value) => {
   const text = cleanText(value).replace(/^(mfr|mkt|brand|by)\b:? ?/i, '');
@@ -86,7 +102,8 @@ export const readBrandField = remember((value) => {
   const words = tokens.filter((token) => !isBreak(token)).map((token) => token.text);
   const brand = leadingBrand(tokens, { isNamed: true });
   const legal = tokens.findIndex((token, at) => at > 0 && COMPANY_WORDS.has(token.text));
-  const isCompany = legal > 0 || /^(mfr|mkt)\b/i.test(value) || MAKERS.has(words[0]);
+  const isCompany =
+    legal > 0 || /^(mfr|mkt)\b/i.test(value) || phraseAt(MAKER_TREE, tokens, 0) !== null;
   const end = isCompany && brand.isListed ? tokens[brand.last].end : tokens[legal - 1]?.end;
   return {
     id: brand.id,

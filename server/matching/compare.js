@@ -48,6 +48,13 @@ function compareStated(a, b) {
   if (a.age && b.age && a.age !== b.age) {
     return doubt(`age: ${versus(a.age, b.age)}`);
   }
+  if (
+    a.isMedicine &&
+    b.isMedicine &&
+    a.suffixes.includes('natural') !== b.suffixes.includes('natural')
+  ) {
+    return doubt('only one is the natural line');
+  }
   const areTwoHouses =
     a.suffixes.length > 0 &&
     b.suffixes.length > 0 &&

@@ -2,6 +2,7 @@
 import { against, doubt, list } from './findings.js';
 import { isActive, isNaming, isStrong } from './name.js';
 import { shareStrength } from './strength.js';
+import { goesWithoutSaying } from './unsaid.js';
 import { DESCRIPTORS } from './vocabulary/ingredients.js';
 import { GRADES } from './vocabulary/variants.js';
 
@@ -31,7 +32,8 @@ export function compareLabels(a, b, shared) {
     (hasOwnName && kind === 'ingredient' && !/taste|flavour|skincare/.test(group));
   const isGrade = ({ word }) => GRADES.has(word) && shareStrength(a, b);
   const alone = [...ours, ...theirs].filter(
-    (term) => isNaming(term) && !explains(term) && !isGrade(term),
+    (term) =>
+      isNaming(term) && !explains(term) && !isGrade(term) && !goesWithoutSaying(term, a, b, shared),
   );
   return alone.length > 0 ? doubt(`only one says ${list(alone)}`) : null;
 }

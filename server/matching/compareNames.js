@@ -1,51 +1,20 @@
 import { compareClaims } from './compareClaims.js';
 import { compareDescriptions, compareLabels } from './compareLabels.js';
 import { against, conflict, doubt, isIn, list } from './findings.js';
-import { drugOf, isNaming, isOwnName, isStrong, isTaste } from './name.js';
+import { isNaming, isNutrient, isStrong, isTaste } from './name.js';
 import { missingFrom, sharedBy } from './nameWords.js';
-import { shareStrength } from './strength.js';
-import { DESCRIPTORS, PLAIN_BY_DEFAULT } from './vocabulary/ingredients.js';
-import { setOf } from './vocabulary/list.js';
-import { GRADES } from './vocabulary/variants.js';
+import { followsFromStrength, goesWithoutSaying, spellsOutFormula } from './unsaid.js';
 
-const PLAIN = setOf(PLAIN_BY_DEFAULT);
-
-/** A baby's oil is for its body unless it says otherwise. */
-const isHairForm = ({ form, traits, words }) =>
-  ((form.textures.includes('oil') && !words.includes('baby')) || form.uses.includes('shampoo')) &&
-  !traits.some(({ group }) => group === 'site');
-
-/**
- * Whether a word of `a` adds nothing to a strength that both state: "Triple Strength", the fish oil
- * of an omega-3, or the one drug of "Okacet Cetirizine 10 mg".
- */
-function followsFromStrength(term, a, b) {
-  if (!shareStrength(a, b)) return false;
-  if (term.word === 'fish-oil') return a.words.includes('omega3') && b.words.includes('omega3');
-  return GRADES.has(term.word) || (term === drugOf(a) && !b.name.some(isStrong));
-}
-
-const mayNameFlavour = ({ name, labels, asides, words }) =>
-  !words.includes('unflavoured') &&
-  (name.some(isTaste) ||
-    [...labels, ...asides].some((term) => isTaste(term) || term.kind === 'coined'));
-
-/** Whether a word is what a shopper assumes of a product with the `shared` name. */
-function goesWithoutSaying({ word }, a, b, shared) {
-  const hasOwnName = a.isTradeName || shared.some(isOwnName);
-  if (word === 'women') return a.isForSkin && b.isForSkin && shared.some(isStrong);
-  if (word === 'hair') return hasOwnName && isHairForm(a) && isHairForm(b);
-  if (word === 'unflavoured') {
-    return shared.some((term) => PLAIN.has(term.word)) && ![a, b].some(mayNameFlavour);
-  }
-  return hasOwnName && DESCRIPTORS.has(word);
+/** The words of a's name that b lacks, but for those that only spell out what both names say. */
+function addedBy(a, b, shared) {
+  const added = missingFrom(b, a).filter((term) => !followsFromStrength(term, a, b));
+  return spellsOutFormula(added, a, b, shared) ? added.filter((term) => !isNutrient(term)) : added;
 }
 
 /** What stands between the names of two listings of one brand: a finding, or null. */
 export function compareNames(a, b) {
   const shared = sharedBy(a, b);
-  const ours = missingFrom(b, a).filter((term) => !followsFromStrength(term, a, b));
-  const theirs = missingFrom(a, b).filter((term) => !followsFromStrength(term, b, a));
+  const [ours, theirs] = [addedBy(a, b, shared), addedBy(b, a, shared)];
   const isNeeded = (term) => isNaming(term) && !goesWithoutSaying(term, a, b, shared);
   const [needOurs, needTheirs] = [ours.filter(isNeeded), theirs.filter(isNeeded)];
   if (needOurs.length > 0 && needTheirs.length > 0) {

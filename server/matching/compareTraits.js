@@ -1,5 +1,7 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
+import { isStrong } from './name.js';
 import { shareStrength } from './strength.js';
+import { BRANDS_FOR_MEN } from './vocabulary/brands.js';
 import { setOf } from './vocabulary/list.js';
 
 const TRAIT_GROUPS = ['time', 'site', 'intake', 'grind', 'injector', 'skin', 'container'];
@@ -65,6 +67,10 @@ export const audiencesOf = ({ name, labels, told }) =>
 const areOneDrops = (a, b) =>
   shareStrength(a, b) && [a, b].every(({ form }) => form.textures.includes('drops'));
 
+/** A cream with no name of its own may come in a second line for men, unless its brand is for men. */
+const isPlainCosmetic = ({ isForSkin, name, brand }) =>
+  isForSkin && !name.some(isStrong) && !BRANDS_FOR_MEN.has(brand);
+
 export function compareAudiences(a, b) {
   const [ours, theirs] = [audiencesOf(a), audiencesOf(b)];
   if (ours.length > 0 && theirs.length > 0) {
@@ -76,9 +82,10 @@ export function compareAudiences(a, b) {
   const stated = [...ours, ...theirs];
   if (new Set(stated.map(({ word }) => word)).size !== 1) return null;
   const says = (kinds) => [...a.words, ...b.words].some((word) => kinds.has(word));
-  if (isYoung(stated[0]) && areOneDrops(a, b)) return null;
+  if (isYoung(stated[0]) && (areOneDrops(a, b) || (a.age && a.age === b.age))) return null;
   const matters = isYoung(stated[0])
     ? !says(FAMILY_DRINKS) || Boolean(a.form.dose || b.form.dose)
-    : says(SOLD_BY_AUDIENCE);
+    : says(SOLD_BY_AUDIENCE) ||
+      (stated[0].word === 'men' && isPlainCosmetic(a) && isPlainCosmetic(b));
   return matters ? doubt(`only one is for ${stated[0].word}`) : null;
 }

@@ -1,6 +1,7 @@
 /* Stores write a range from one template, so a word swapped in like titles tells two products apart. */
 import { against, doubt } from './findings.js';
 import { termOf } from './lexicon.js';
+import { isNutrient } from './name.js';
 import { missingFrom } from './nameWords.js';
 import { isWord } from './tokens.js';
 import { PURPOSES } from './vocabulary/claims.js';
@@ -8,8 +9,6 @@ import { PLAIN_LINES } from './vocabulary/variants.js';
 import { LINE_SUFFIXES } from './vocabulary/wording.js';
 
 const LONGEST_SWAP = 3;
-// Each store lists some of a supplement's nutrients.
-const NUTRIENT_GROUPS = new Set(['vitamins', 'minerals', 'fitness', 'protein']);
 const TELLING_KINDS = new Set(['coined', 'ingredient', 'variant', 'claim']);
 
 const isPlainLine = ({ word }) => PLAIN_LINES.has(word);
@@ -45,7 +44,8 @@ function ownWords(terms, a, b) {
   return terms.filter(
     (term) =>
       !b.wording.some((other) => isLike(term, other)) &&
-      !NUTRIENT_GROUPS.has(term.group) &&
+      // Each store lists some of a supplement's nutrients.
+      !isNutrient(term) &&
       (!a.name.includes(term) || missing.includes(term)) &&
       (isPlainLine(term) || !PURPOSES.has(term.word)),
   );
@@ -54,7 +54,8 @@ function ownWords(terms, a, b) {
 /** At the end of their titles, two stores may each have added a description of their own. */
 function mayBeDescriptions(ours, theirs) {
   const swapped = [...ours, ...theirs];
-  if (swapped.length === 2 && swapped.some(({ word }) => word === 'original')) return false;
+  if (swapped.length === 2 && swapped.some(({ word }) => word === 'original' || word === 'natural'))
+    return false;
   return swapped.some((term) => term.kind === 'claim' || isPlainLine(term));
 }
 

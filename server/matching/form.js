@@ -10,6 +10,7 @@ import {
   LOOSE_TEXTURES,
   ORAL_USES,
   SKIN_TEXTURES,
+  SWALLOWED,
 } from './vocabulary/forms.js';
 
 const isForm = (term) => term.kind === 'form';
@@ -34,7 +35,7 @@ export function readCreamAsTaste(tokens) {
 export function isForSkin(tokens) {
   let found = false;
   for (const { term } of tokens) {
-    if (term.group === 'dose' || term.group === 'protein') return false;
+    if (term.group === 'dose' || term.group === 'protein' || SWALLOWED.has(term.word)) return false;
     found ||= (term.group === 'use' && !ORAL_USES.has(term.word)) || SKIN_TEXTURES.has(term.word);
   }
   return found;
@@ -44,7 +45,9 @@ function wordsIn(terms, group) {
   const words = [];
   terms.forEach((term, at) => {
     // An oil before another form is an ingredient: "Argan Oil Body Lotion".
-    const isIngredient = term.word === 'oil' && terms.slice(at + 1).some((t) => t.word !== 'oil');
+    const isIngredient =
+      term.word === 'oil' &&
+      terms.slice(at + 1).some((t) => t.word !== 'oil' && t.word !== 'liquid');
     if (term.group === group && !isIngredient && !words.includes(term.word)) words.push(term.word);
   });
   return words;
@@ -70,7 +73,10 @@ export function readForm(tokens, packTerms, isCounted) {
     ...(named.length > 0 && !isCounted ? [] : told),
   ].find((term) => term.group === 'dose');
   if (dose) return { dose: dose.word, isNamed: true, portion: '', uses: [], textures: [] };
-  const source = [named, packed, told.slice(0, 1)].find((terms) =>
+  // The description's first form may be of two words: "Liquid Wash".
+  const next =
+    tokens[tokens.findIndex(({ term, place }) => term === told[0] && place !== 'head') + 1];
+  const source = [named, packed, told.slice(0, next?.term === told[1] ? 2 : 1)].find((terms) =>
     terms.some((term) => term.group !== 'portion'),
   );
   const textures = wordsIn(source ?? [], 'texture');
@@ -85,7 +91,10 @@ export function readForm(tokens, packTerms, isCounted) {
 
 const isLooseFor = (a, b) => LOOSE_TEXTURES[a]?.has(b) || LOOSE_TEXTURES[b]?.has(a);
 const formsOf = ({ form }) => (form.dose ? [form.dose] : [...form.uses, ...form.textures]);
-const says = ({ words }, word) => words.includes(word) || words.includes(ALSO_CALLED.get(word));
+const says = (parts, word) =>
+  [word, ALSO_CALLED.get(word)].some(
+    (said) => parts.words.includes(said) || formsOf(parts).includes(said),
+  );
 const lacking = (words, other) => words.filter((word) => !says(other, word));
 
 function compareMissing(stated, silent) {

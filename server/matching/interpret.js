@@ -6,7 +6,7 @@ import { FORMS_IN_DOSES, MEDICINE_FORMS } from './vocabulary/forms.js';
 import { FLAVOUR_ENDINGS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { INTENSIFIERS } from './vocabulary/variants.js';
-import { ENGLISH_ENDING, LINKS, NEVER_SUFFIXES, RANGE_WORDS } from './vocabulary/wording.js';
+import { AFTER_CLAIMS, ENGLISH_ENDING, LINKS, NEVER_SUFFIXES } from './vocabulary/wording.js';
 
 const PLUS = termOf('plus', 'variant', 'line');
 const BAR = termOf('', 'break');
@@ -18,8 +18,9 @@ const LIST_MARKS = setOf(', and +');
 const LONGEST_SUFFIX = 3;
 const LONGEST_FORM_AS_SUFFIX = 4;
 
-/** "Forte+ Tablet" has a Plus, while "Aloe + Amla" and "SPF 50+" have none. */
+/** "Forte+ Tablet" and "C2+ Tablet" have a Plus, while "Aloe + Amla" and "SPF 50+" have none. */
 function isPlus(before, sign, after) {
+  if (before?.amount?.type === 'bare') return after?.term.kind === 'form';
   if (before && (!isWord(before) || before.amount || before.text === 'pa')) return false;
   if (isEdge(after) || after.term.kind === 'form') {
     return before?.term.kind !== 'form' || sign.glued;
@@ -36,7 +37,7 @@ function isSuffix(before, token, after) {
   if (!after) return text.length < LONGEST_SUFFIX;
   if (!before && !LINKS.has(text) && text.length < LONGEST_SUFFIX && text !== 'an') return true;
   const endsName = isEdge(after) || after.amount || /form|variant/.test(after.term.kind);
-  if (!endsName) return false;
+  if (!endsName || (LINKS.has(text) && after.amount?.type === 'noise')) return false;
   if (!before) return true;
   if (before.term.kind === 'form') return !LINKS.has(text) || isEdge(after);
   if (before.amount) {
@@ -86,12 +87,12 @@ function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
     const isRating = text === 'pa' && (hasSpf || after?.text === '+');
     return !isRating && isSuffix(before, token, after) && termOf(text, 'variant', 'line');
   }
+  if (term.kind === 'form' && before?.text === 'no') return termOf(`no-${term.word}`, 'claim');
   if (term.kind === 'form')
     return isFormAsSuffix(before, token, tokens) && termOf(text, 'variant', 'line');
   if (term.kind === 'coined') {
     const isEnglish = text.length > 6 && ENGLISH_ENDING.test(text);
-    // "Salon Series" names a shelf of products, which stores mention or not.
-    return (isEnglish || RANGE_WORDS.has(after?.text)) && termOf(term.word, 'claim');
+    return (isEnglish || AFTER_CLAIMS.has(after?.text)) && termOf(term.word, 'claim');
   }
   if (term.kind !== 'variant') return null;
   if (isForSkin && before && intensifiesClaim(token, after)) return termOf(term.word, 'claim');

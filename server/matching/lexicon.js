@@ -1,5 +1,5 @@
 import { remember } from './remember.js';
-import { BRANDS } from './vocabulary/brands.js';
+import { BRANDS, MAKERS } from './vocabulary/brands.js';
 import { CLAIMS } from './vocabulary/claims.js';
 import * as forms from './vocabulary/forms.js';
 import { FLAVOURS, INGREDIENTS, TASTES } from './vocabulary/ingredients.js';
@@ -47,7 +47,7 @@ function fold(text) {
     .replaceAll('w', 'v')
     .replace(/([bdgkst])h/g, '$1')
     .replace(/(.)\1/g, '$1')
-    .replace(/(?:am|a|s)$/, '');
+    .replace(/(?:am|[aes])$/, '');
 }
 
 /** A transliterated word without the letters that writers put in or leave out: Kanchanar, Kanchnar. */
@@ -85,6 +85,7 @@ const HERBS = new Map(
 export const LISTED_WORDS = [...WORDS].flatMap(([text, { term }]) => (term ? [[text, term]] : []));
 
 export const BRAND_TREE = treeOf([['brand', '', BRANDS]]);
+export const MAKER_TREE = treeOf([['maker', '', MAKERS]]);
 
 function unlistedTerm(text) {
   if (text.length <= LONGEST_SUFFIX) return termOf(text, 'variant', 'line');
@@ -106,11 +107,15 @@ export const lookUp = remember((text) => {
   };
 });
 
-/** The longest phrase that starts with `node` at `tokens[from]`: its term and its last index. */
-export function longestPhrase(node, tokens, from) {
+/**
+ * The longest phrase that starts with `node` at `tokens[from]`: its term and its last index. One of
+ * `gaps` may stand between two of its words.
+ */
+export function longestPhrase(node, tokens, from, gaps) {
   let found = null;
   for (let last = from; node; node = node.next?.get(tokens[++last]?.text)) {
     if (node.term) found = { term: node.term, last };
+    if (gaps?.has(tokens[last + 1]?.text)) last++;
   }
   return found;
 }

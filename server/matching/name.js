@@ -10,6 +10,7 @@ const BLENDED = setOf(BLENDS);
 const PACK_AMOUNTS = new Set(['measure', 'count', 'times', 'servings']);
 const NAMING_KINDS = new Set(['coined', 'ingredient', 'variant', 'claim']);
 const LISTING_CONNECTORS = new Set(['with', 'no', 'without', 'free-from']);
+const NUTRIENT_GROUPS = setOf('vitamins minerals fitness protein');
 const LONGEST_LABEL = 4;
 const LONGEST_CONTINUATION = 8;
 
@@ -30,6 +31,8 @@ export function drugOf({ name, spellsOutVitamin }) {
 
 export const isTaste = ({ group }) => group === 'flavour' || group === 'taste';
 export const isActive = (term) => term.kind === 'ingredient' && !isTaste(term);
+
+export const isNutrient = ({ group }) => NUTRIENT_GROUPS.has(group);
 
 const isFigure = (token) => token.amount?.type === 'bare' || token.amount?.type === 'strength';
 const isForm = (token) => token.term.kind === 'form';

@@ -3,7 +3,8 @@ import { amountOf } from './amountOf.js';
 import { isBreak, isNumber } from './tokens.js';
 import * as units from './vocabulary/units.js';
 
-const STOCK_NUMBER = /^\d{8}/;
+// A strength of five figures or more is round: 60000 IU.
+const STOCK_NUMBER = /^\d{8}|^\d{5,}(?<!00)$/;
 
 /** "Calpol 100 Drops" and "Telma 40 H" have a strength; "with 12 herbs" and ", 48 h" do not. */
 function isBoast(tokens, at) {
@@ -24,10 +25,12 @@ function endOfNoise(tokens, at) {
     return isClaimed || then?.text === '/' ? at + 1 : -1;
   }
   if (text === 'in' && (isNumber(then) || then?.text === 'one')) return at + 2;
+  if (units.PUFFS.has(text) && tokens.some(({ term }) => term.word === 'spray')) return at + 1;
   if (text === 'sprays' || (glued && value < 10 && units.ORDINALS.has(text))) return at + 1;
   if (text === '/' && value === 1 && units.ORDINALS.has(tokens[at + 3]?.text)) return at + 3;
   if (units.PERIODS.has(text) && units.COURSES.has(then?.text)) return at + 2;
-  return units.BOASTS.has(text) && isBoast(tokens, at) ? at : -1;
+  if (!units.BOASTS.has(text) || !isBoast(tokens, at)) return -1;
+  return text === 'h' ? at + 1 : at;
 }
 
 /** "After 6 months" and "2-5 years", whose value is the youngest age. */

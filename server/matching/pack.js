@@ -184,7 +184,7 @@ function packOf({ measure, count, times }, dose, bare) {
   if (measure) return { size: measure, times };
   if (bare) return { size: { amount: bare, unit: '', counted: Boolean(dose), exact: true }, times };
   // "Tablets, Pack of 15" is a count, while "Tablets, Pack of 2" hides one.
-  if (times >= (dose ? 10 : 30))
+  if (times >= (dose === 'bar' ? 2 : dose ? 10 : 30))
     return { size: sizeOf({ type: 'count', value: times, unit: dose }), times: 1 };
   return { size: null, times };
 }

@@ -1,6 +1,13 @@
 import { normaliseBarcode } from '../../rules/barcode.js';
 import { readAmounts } from './amounts.js';
-import { FORMULAS, leadingBrand, needsPrefix, readBrandField, startsWithField } from './brand.js';
+import {
+  FORMULAS,
+  leadingBrand,
+  needsPrefix,
+  readBrandField,
+  startsWithField,
+  withBrandFirst,
+} from './brand.js';
 import { readBundle } from './bundle.js';
 import { wordingOf } from './compareWording.js';
 import { isForSkin, readCreamAsTaste, readForm } from './form.js';
@@ -18,6 +25,8 @@ import { setOf } from './vocabulary/list.js';
 const RANGES = setOf(NAMED_BY_PURPOSE);
 const BYLINE = / by ([a-z][a-z' ]{1,30})(?:$|[,|(-])/i;
 const NONE = Object.freeze([]);
+
+const isMeant = (token) => isWord(token) && token.term.kind !== 'filler';
 
 /** A trade name in a medicine's form, where any added word or number may be another drug. */
 function looksLikeMedicine({ name, traits }, form, brand) {
@@ -49,7 +58,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed, hide
   const isTradeName = FORMULAS.has(brand.id);
   const isCosmetic =
     forSkin && tokens.some(({ term }) => term.group === 'use' || term.group === 'site');
-  const isHouse = brand.isListed || tokens.find(isWord)?.term.kind !== 'form';
+  const isHouse = brand.isListed || tokens.find(isMeant)?.term.kind !== 'form';
   placeWords(tokens, {
     isForSkin: forSkin,
     needsName: isCosmetic || (!isTradeName && (isPrefixed || isHouse)),
@@ -92,7 +101,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed, hide
     // A brand of many products, which its name alone does not identify.
     isRange: (brand.isListed && !isTradeName) || RANGES.has(brand.id),
     isMedicine: looksLikeMedicine(sorted, form, brand),
-    mayOmitStrength: !isTradeName && mayOmitStrength(sorted.name, figures),
+    mayOmitStrength: !isTradeName && mayOmitStrength(sorted.name, figures, pack),
     barcodes: NONE,
     unprefixed: null,
   };
@@ -109,14 +118,18 @@ function mayOpenWithBrand(own, words, { isCompany }) {
 
 /** The parts, with the text and tokens that they were read from. */
 export function analyse({ title, brand, pack }) {
-  const { text, hidesPack } = cleanTitle(title);
+  const { text: cleaned, hidesPack } = cleanTitle(title);
+  const { text, words } = withBrandFirst(cleaned);
   const packField = readPackField(String(pack ?? ''));
-  const words = split(text);
   let own = leadingBrand(words);
   // A title that opens with no brand may name it later: "Face Wash by Cetaphil".
   const brandField = readBrandField(String(brand || (!own.id && BYLINE.exec(text)?.[1]) || ''));
   if (!own.id && startsWithField(brandField, words, own.first)) {
     own = leadingBrand(words, { isNamed: true });
+  }
+  // "Lotus Safe Sun" with "Lotus Herbals" in its field.
+  if (brandField.isListed && !own.isListed && own.id === brandField.words[0]) {
+    own = { ...own, id: brandField.id, isListed: true };
   }
   const asWritten = {
     text,

@@ -33,6 +33,19 @@ const sugarFree = ({ tokens }) => has(tokens, 'chyawanprash') && listed('sugarfr
 /** A drink's powder that comes in a box is its refill. */
 const refill = ({ after, isForSkin }) => !isForSkin && isEdge(after) && listed('refill');
 
+/** After the form, "Skin Solution for Itching" is an answer and no liquid. */
+const remedy = ({ token, after, tokens }) =>
+  token.text === 'solution' &&
+  after?.text === 'for' &&
+  tokens.some((other) => other.end < token.start && isTexture(other)) &&
+  listed('remedy');
+
+/** "Pack of 2 (800 ml Total)". */
+const sumOfPacks = ({ before, tokens }) =>
+  before?.amount?.type === 'measure' &&
+  tokens.some(({ amount }) => amount?.type === 'times' && amount.to < before.amount.from) &&
+  listed('net');
+
 /**
  * Words with a second sense that their neighbours show. Each entry gives the term for that sense,
  * or a falsy value, from `{ token, before, after, tokens, isForSkin }`.
@@ -46,6 +59,9 @@ export const SENSES = new Map(
     clean: cleanser,
     'no-added-sugar': sugarFree,
     box: refill,
+    solution: remedy,
+    total: sumOfPacks,
+    volume: ({ after }) => after?.text === ':' && listed('net'),
     sun: ({ after }) => isTexture(after) && listed('sunscreen'),
     massage: ({ after }) => /^(cream|gel)$/.test(after?.term.word) && lineWord('massage'),
   }),

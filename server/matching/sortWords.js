@@ -1,4 +1,4 @@
-import { FORMULAS } from './brand.js';
+import { FORMULAS, OWN_LINES } from './brand.js';
 import { termOf } from './lexicon.js';
 import { isStrong } from './name.js';
 import { isWord } from './tokens.js';
@@ -26,19 +26,27 @@ export function sortWords(tokens, brand, packTerms, isWhole) {
     words: [],
   };
   const formula = FORMULAS.get(brand.id);
+  const lines = OWN_LINES.get(brand.id);
   const implied = RICH_IN.get(
     tokens.find(({ term, place }) => place === 'head' && RICH_IN.has(term.word))?.term.word,
   );
-  for (const token of tokens) {
+  for (const [at, token] of tokens.entries()) {
+    if (token.place === 'head' && lines?.includes(token.text)) {
+      token.term = termOf(token.text, 'variant', 'line');
+    }
     const { kind, group, word } = token.term;
+    // "7+" is "7 Plus" to the other listing, but needs no answer there.
+    if (token.text === '+' && token.glued && tokens[at - 1]?.amount?.type === 'bare')
+      sorted.words.push('plus');
     if (!isWord(token) || token.text === brand.id) continue;
     if (token.amount && kind !== 'form' && !PACKAGING.has(group)) continue;
     if (token.place === 'head') sorted.written.push(token.text);
     if (kind === 'filler' || kind === 'connector') continue;
     if (!sorted.words.includes(word)) sorted.words.push(word);
     if (kind === 'form') continue;
+    if (!isWhole && formula?.includes(word)) continue;
     const term = implied?.has(word) ? termOf(word, 'claim') : token.term;
-    const place = isWhole ? 'head' : formula?.includes(word) ? 'tail' : token.place;
+    const place = isWhole ? 'head' : token.place;
     if (place === 'aside' && isStrong(term)) sorted.asides.push(term);
     if (kind === 'trait') {
       const isNamed = place === 'head' || place === 'label';

@@ -8,9 +8,11 @@ const ONE_STRENGTH = setOf(SOLD_IN_ONE_STRENGTH);
 
 const inMilligrams = ({ value, unit }) => value * MILLIGRAMS[unit];
 
-/** A bare number matches the same figure with any unit: "Dolo 650" and "Dolo 650 mg". */
+/** A bare number matches the same figure with any unit, and "1000" also matches "1 g". */
 function isEqual(a, b) {
-  if (a.unit === b.unit || !a.unit || !b.unit) return a.value === b.value;
+  if (a.unit === b.unit) return a.value === b.value;
+  if (!a.unit) return a.value === b.value || (b.unit === 'g' && a.value === inMilligrams(b));
+  if (!b.unit) return isEqual(b, a);
   return Math.abs(inMilligrams(a) - inMilligrams(b)) < 1e-9;
 }
 
@@ -95,12 +97,15 @@ export function shareStrength(a, b) {
 
 /**
  * Whether the name alone tells the strength, so that a store may leave it out: a brand sells a herb
- * in one strength, a plain fish oil is 1000 mg, and "Triple Strength" stands for a figure.
+ * in one strength, a plain fish oil is 1000 mg, "Triple Strength" stands for a figure, and the
+ * milligrams on a tub of creatine are only its scoop.
  */
-export function mayOmitStrength(name, { named }) {
+export function mayOmitStrength(name, { named }, { size }) {
   const ingredients = name.filter((term) => term.kind === 'ingredient');
   if (ingredients.length === 0) return false;
   if (name.some(({ word }) => GRADES.has(word))) return true;
+  if (size?.unit === 'g' && ingredients.length === 1 && ingredients[0].group === 'fitness')
+    return true;
   const [first] = named;
   if (first && USUAL_MILLIGRAMS.get(ingredients[0].word) === inMilligrams(first)) return true;
   const isSoldInOne = ({ word, group }) => group === 'ayurveda' || ONE_STRENGTH.has(word);

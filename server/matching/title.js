@@ -1,6 +1,8 @@
 import { cleanText } from './tokens.js';
 
 const STOCK_CODE = /\b(?:[A-Z]{2}_)?B0[A-Z\d]{8}(?:_[A-Z]{2})?\b/;
+const DASHED_NUMBER = /\b(omega|spf) ?- ?(?=\d)/gi;
+const THREE_OMEGAS = /\bomega-? ?3[ ,/:-]{1,3}6(?:[ ,/:&-]|and){1,4}9\b/gi;
 const CUT_WORD = /[^ ]{0,30} ?\.\.\.$/;
 const CUT_IN_PACK = /(?: \+|\bx|\beach|\b(?:pack|set)(?: of?)?|\(pac?) ?\.\.\.$/i;
 
@@ -9,7 +11,7 @@ const CUT_IN_PACK = /(?: \+|\bx|\beach|\b(?:pack|set)(?: of?)?|\(pac?) ?\.\.\.$/
  * true for "100 ml (Pack of...", which is more than one pack, though how many is lost.
  */
 export function cleanTitle(title) {
-  const whole = cleanText(title);
+  const whole = cleanText(title).replace(DASHED_NUMBER, '$1-').replace(THREE_OMEGAS, 'Omega 3-6-9');
   const text = whole.includes('B0') ? whole.replace(STOCK_CODE, '') : whole;
   if (!text.endsWith('...')) return { text, hidesPack: false };
   return { text: text.replace(CUT_WORD, '') || text, hidesPack: CUT_IN_PACK.test(text) };

@@ -1,5 +1,28 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ['ZORVEX L TABLET 10 S', 'Zorvex-L Tablet ¦ ¦ strip of 10 tablets'],
+  ['Zorvex 70Md Nasal Spray 7Gm', 'Zorvex Nasal Spray ¦ ¦ packet of 7 gm Nasal Spray'],
+  ["Zorvex 1gm Tablet 3'S", 'Zorvex 1000 Tablet ¦ ¦ strip of 3 tablets'],
+  ["Zorvex 21 mg Patch 7's", 'Zorvex 21mg Patch ¦ ¦ packet of 7 transdermal patches'],
+  ['Zorvex 100mg Suspension 30ml', 'Zorvex 100 ¦ ¦ bottle of 30 ml Oral Suspension'],
+  ['Sun Pharma Zorvex Gel 30 g', 'Zorvex Gel ¦ ¦ tube of 30 gm Gel'],
+  ['Zorvex Antacid Gel | For Acidity | Flavour Mint 200 ml', 'Zorvex Acidity Gel Mint 200 ml'],
+  ['Junior Horlicks Vanilla 500 g', 'Junior Health Drink - Vanilla ¦ Horlicks ¦ 500 g'],
+  ['Baidyanath (Nagpur) Arjunarishta 450 ml', 'Baidyanath Arjunarishta 450 ml'],
+  ['Lotus Zorbix Cream 100 g ¦ Lotus Herbals', 'Lotus Herbals Zorbix Cream 100 g'],
+  ['Juniva 7+ Chocolate Powder 400 g', 'Juniva 7 Plus Chocolate Powder 400 g'],
+  ['Juniva Vanilla for Kids 2-6 Years 350 g', 'Juniva Vanilla (2-6 Years) 350 g'],
+  ['Nutrivia Multivitamin, 60 tablet(s), Unflavoured', 'Nutrivia Multivitamin (60 No)'],
+  ['Nutrivia Omega - 3 1000 mg, 60 Softgels', "Nutrivia Omega-3 1000mg Capsule 60's"],
+  ['Nutrivia Omega 3,6,9 500mg, 60 Capsules', 'Nutrivia Omega 3-6-9 500 mg 60 Capsules'],
+  ['Nutrivia Glutamine 5000 mg | 250 g | No Gums', 'Nutrivia L-Glutamine Powder 250 gm'],
+  ['Nutrivia Creatine 250 g, 3g of 100% Creatine per Serve', 'Nutrivia Creatine 250 g'],
+  ['Nutrivia BCAA Mango | Sugar Free Energy | 250 g', 'Nutrivia BCAA Mango 250 g'],
+  ['Healthvit Zorbix Vitamin C & Zinc, 20 Tablets', "Healthvit Zorbix Tablet 20's"],
+  ['Vedika Himalayan Shilajit Resin 20 g', 'Vedika Shilajit ¦ ¦ jar of 20 gm Resin'],
+  ['Vedika Bhringraj Hair Oil 100 ml', 'Vedika Bhringraj Oil Liquid (100 ml)'],
+  ['Dermia Cocoa Lotion 400ml, Pack of 2 (800ml Total)', 'Dermia Cocoa Lotion 2 x 400 ml'],
+  ['Dermia Cocoa Lotion 400 ml | 48 H Moisture, 803690', 'Dermia Cocoa Lotion 400 ml'],
   ['Zorvex F 10% Topical Solution 100ml', 'Zorvex F 10% Soln 100ml'],
   ["Zorvex Nicotine Transdermal 14 mg Patch 7's", 'Zorvex 14mg Patch ¦ ¦ packet of 7 patches'],
   [
@@ -104,6 +127,10 @@ export const OTHER_PACK = [
 ];
 
 export const DIFFERENT = [
+  ["Zorvex C2+ Capsule 10's", "Zorvex C2 Capsule 10's"],
+  ['Fizzo Zero Powder - Orange 500 g', 'Fizzo Orange Powder 500 g'],
+  ['Himalaya Organic Ashwagandha, 60 Caplets', "Himalaya Ashvagandha Tablet 60's"],
+  ['Vedika Almond Hair Oil 100 ml', 'Vedika Almond Oil 100 ml'],
   ["Zorvex Tel 2.5mg Tablet 15'S", 'Zorvex 2.5mg Strip Of 15 Tablets'],
   ["Zorvex Kit Tablet 4's", "Zorvex Tablet 4's"],
   ['Dermia Zorvex Baby Hair Oil 100 ml', 'Dermia Zorvex Baby Oil 100 ml'],
@@ -165,6 +192,14 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  ['Zorvex Naturals Cough Syrup 100 ml', 'Zorvex Cough Syrup 100 ml'],
+  ['Dermia Moisturising Cream for Men 50 g', 'Dermia Moisturising Cream 50 g'],
+  [
+    'Vedika Zorvex Hair Cleanser - Natural 200 ml',
+    'Vedika Zorvex Hair Cleanser - Anti Dandruff 200 ml',
+  ],
+  ["Healthvit Zorbix Zinc Tablet 20's", "Healthvit Zorbix Tablet 20's"],
+  ['Vedika Korean Ginseng, 60 Capsules', 'Vedika Siberian Ginseng, 60 Capsules'],
   ["Zorvex Cough Tablet 10's", "Zorvex Tablet 10's"],
   ['Dettol Liquid Handwash - Sensitive 200 ml', 'Dettol Liquid Handwash - Original 200 ml'],
   ['Dettol Skincare Liquid Hand Wash 200 ml', 'Dettol Original Liquid Handwash 200 ml'],

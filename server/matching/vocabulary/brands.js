@@ -1,3 +1,5 @@
+import { setOf } from './list.js';
+
 /**
  * Brands with several words or spellings, brands that are ordinary words, and lines that are sold
  * with and without their owner's name. An unlisted brand is read as the title's first word.
@@ -6,12 +8,12 @@ export const BRANDS = `
   optimum-nutrition=optimum muscleblaze=muscle-blaze healthkart=health-kart=hk-vitals=hkvitals
   muscletech=muscle-tech myprotein=my-protein bigmuscles=big-muscles ultimate-nutrition
   universal-nutrition as-it-is=asitis=as-it-is-nutrition fast-and-up=fast-up=fastandup=fast-n-up=fastup
-  gnc=gnc-herbal-plus=gnc-pro-performance dymatize isopure avvatar nakpro oziva plix kapiva wellbeing-nutrition carbamide-forte
+  gnc=gnc-herbal-plus=gnc-pro-performance dymatize isopure avvatar nakpro oziva plix=plix-the-plant-fix=plant-fix-plix kapiva wellbeing-nutrition carbamide-forte
   himalayan-organics truebasics=true-basics natures-bounty=nature-bounty
   natures-velvet=nature-velvet natures-essence=nature-essence nature-made healthvit healthaid=health-aid
   healthyhey=healthy-hey pure-nutrition zenith-nutrition the-whole-truth=whole-truth yoga-bar=yogabar
   ritebite=rite-bite true-elements be-bodywise=bodywise man-matters power-gummies seven-seas=sevenseas
-  nutrilite=amway-nutrilite herbalife swisse centrum nutrela=patanjali-nutrela musclexp=muscle-xp inlife neuherbs boldfit
+  nutrilite=amway-nutrilite=nutrilite-amway herbalife swisse centrum nutrela=patanjali-nutrela musclexp=muscle-xp inlife neuherbs boldfit
   himalaya=himalaya-herbals=himalaya-wellness=himalaya-herbal=himalayas dabur zandu=emami-zandu patanjali=divya=patanjali-divya
   baidyanath=baidyanath-nagpur=baidyanath-jhansi=shree-baidyanath=baidyanath-asli-ayurved
   hamdard charak aimil dhootapapeshwar=shree-dhootapapeshwar vicco organic-india
@@ -26,7 +28,7 @@ export const BRANDS = `
   dot-and-key=dot-key clean-and-clear=clean-clear=clean-n-clear glow-and-lovely=glow-lovely
   fair-and-lovely fair-and-handsome lacto-calamine la-shield la-roche-posay loreal=loreal-paris=l-oreal
   garnier=garnier-skin-naturals ponds=pond lakme nivea olay neutrogena cetaphil cerave aveeno sebamed
-  bioderma avene=eau-thermale-avene vaseline dove simple joy biotique=biotique-bio vlcc jovees
+  bioderma avene=eau-thermale-avene vaseline=vaseline-intensive-care dove simple joy biotique=biotique-bio vlcc jovees
   lotus-herbals lotus-botanicals lotus-professional everyuth=everyuth-naturals aroma-magic=blossom-kochhar-aroma-magic
   st-botanica=stbotanica oriental-botanics good-vibes natural-vibes just-herbs khadi-natural
   khadi-essentials swiss-beauty faces-canada bombay-shaving-company bella-vita=bellavita re-equil=reequil
@@ -57,14 +59,15 @@ export const BRANDS = `
 export const TRADE_NAMES = `
   becosules=b-complex=vitamin-c cobadex=b-complex polybion=b-complex beplex=b-complex
   neurobion=b-complex=vitamin-b12 nurokind=vitamin-b12 methycobal=vitamin-b12 folvite=folic
-  zincovit=zinc=grape-seed revital=ginseng supradyn centrum becadexamin maxirich a-to-z wellman wellwoman
+  zincovit=zinc=grape-seed revital=ginseng supradyn centrum becadexamin maxirich a-to-z wellman=men wellwoman=women
   limcee=vitamin-c celin=vitamin-c evion=vitamin-e uprise=vitamin-d calcirol=vitamin-d depura=vitamin-d
   arachitol=vitamin-d seacod=cod-liver-oil=omega3 maxepa=fish-oil=omega3 zinconia=zinc
   shelcal=calcium=vitamin-d calcimax=calcium ostocalcium=calcium gemcal=calcium cipcal=calcium=vitamin-d
   dexorange=iron livogen=iron=folic orofer=iron autrin=iron tonoferon=iron
   dolo=paracetamol crocin=paracetamol calpol=paracetamol pacimol=paracetamol betadine=povidone
-  electral enerzal glucon-d=glucose protinex threptin digene gelusil gaviscon eno pudin-hara
+  electral enerzal glucon-d=glucose protinex threptin digene gelusil gaviscon eno=salt pudin-hara
   naturolax softovac cremaffin duphalac=lactulose volini moov omnigel boroline strepsils
+  dr-ortho tiger-balm sugar-free-gold sugar-free-natura sugar-free-green
 `;
 
 /** Medicines whose lines differ only by what they are for: Crocin is not Crocin Pain Relief. */
@@ -74,8 +77,23 @@ export const NAMED_BY_PURPOSE = `
   centrum revital supradyn wellman wellwoman a-to-z protinex
 `;
 
+/** Brands, each followed by the everyday words that are the names of its lines. */
+export const OWN_LINES = `
+  himalaya=organic dabur=organic patanjali=organic muscleblaze=energy nutrabay=pure
+`;
+
+export const BRANDS_FOR_MEN = setOf(`
+  beardo ustraa man-arden mancode man-matters the-man-company bombay-shaving-company fair-and-handsome
+  bold-care mars-by-ghc gillette axe
+`);
+
 /** Short names that mean the brand only as a title's first word, or beside the full name. */
-export const BRAND_INITIALS = { on: 'optimum-nutrition', mb: 'muscleblaze', hk: 'healthkart' };
+export const BRAND_INITIALS = {
+  on: 'optimum-nutrition',
+  mb: 'muscleblaze',
+  hk: 'healthkart',
+  cf: 'carbamide-forte',
+};
 
 /** Companies that stores give as the brand, though the pack is sold under another name. */
 export const MAKERS = `
@@ -84,7 +102,7 @@ export const MAKERS = `
   emcure eris galderma haleon hul unilever janssen boehringer astrazeneca danone nutricia meyer
   nestle cadbury emami amway
   vitabiotics brinton curatio glowderma ethicare canixa leeford hegde wallace indoco hetero biocon
-  allergan alcon organon
+  allergan alcon organon dr-reddys=dr-reddy sun-pharma micro-labs
 `;
 
 /** Any of these in a brand field marks it as a company's name. */

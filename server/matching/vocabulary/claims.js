@@ -48,7 +48,7 @@ export const CLAIMS = `
   symptom level function flatulence reflux colic diarrhoea=diarrhea nausea motion period menstrual
   hormonal sexual libido fertility respiration breath=breathe sinus eyesight concentration cognitive
   alertness restful tranquil development mobility flexibility density fat burn-fat calorie=calories
-  zero trusted doctor science scientific patented finest choice select favourite=favorite improved
+  trusted doctor science scientific patented finest choice select favourite=favorite improved
   innovative unique exclusive signature readymade ready ready-to-drink refresher rich-source
   mineral-based water-based water-resistant sweat-resistant resistant proof white-cast absorbs
   quick-absorbing vitalizer=vitaliser revitalizer=revitaliser rejuvenator energizer=energiser
@@ -57,7 +57,7 @@ export const CLAIMS = `
   oil-balance=oil-balancing=oil-absorbing=oil-reduction hairfall=hair-fall=hair-loss=hairloss
   skincare=skin-care haircare suncare antigas antiacne antidandruff antiwrinkle antimicrobial
   antiviral antiallergic analgesic antipyretic antihistamine expectorating emollient
-  lubricant=lubricating medicated silicone makeup=make-up kind nutritive powdered tangy zesty juicy
+  lubricant=lubricating medicated silicone=silicon makeup=make-up kind nutritive powdered tangy zesty juicy
   yummy fizzy luscious refreshment improve increase reduce prevent promote maintain manage remove
   restore soothe soften brighten lighten whiten tighten fight build grow rejuvenate
   revitalise=revitalize replenish renew revive refine=refining regenerate regulate relieve
@@ -68,7 +68,7 @@ export const CLAIMS = `
   vital vitalising injury stiffness swelling spasm cramp strain soreness discomfort migraine
   toothache bodyache phlegm mucus sneezing runny chest bronchial allergic hyperacidity
   ulcer=mouth-ulcer=mouth-ulcers intestinal abdominal gastric hepatic renal prostate uterine
-  glycemic=glycaemic lipid obesity circulation immunomodulator longevity suntan sunburn tanning
+  glycemic=glycaemic lipid obesity circulation immunomodulator=immuno-modulator longevity suntan sunburn tanning
   photo-protection sunrays rays harmful dryness oiliness roughness flaky freckle melasma
   discoloration=discolouration dehydrated concentrated filtered undiluted unadulterated unbleached
   handmade handcrafted homemade sun-dried farm bioactive bioavailability
@@ -83,7 +83,8 @@ export const CLAIMS = `
   eczema psoriasis dermatitis xerosis lice lactation menopause pcos=pcod leucorrhoea
   haemoglobin=hemoglobin platelet worm deworming hemorrhoid=haemorrhoid fissure gout rheumatism
   rheumatic spondylitis insomnia vertigo tension depression hca withanolide curcuminoid saponin
-  fulvic bean
+  fulvic bean silk cellular-energy cellular-health hematinic=haematinic sweetener=sweetner water-light zero-calorie=zero-calories
+  korean japanese himalayan moroccan norwegian kashmiri siberian african australian brazilian peruvian
   blood-glucose glucose-meter glucose-strip=glucose-strips cold-gel-pack
 `;
 
@@ -102,18 +103,19 @@ export const INDICATIONS = setOf(`
   antigas antimicrobial antiallergic antipyretic injury swelling stiffness spasm cramp bodyache
   toothache migraine congestion blocked phlegm eczema psoriasis lice worm deworming hemorrhoid
   fissure arthritis lactation haemoglobin anaemia ulcer hyperacidity diarrhoea nausea colic
+  hematinic sweetener cellular-energy
 `);
 
 /** Of those, the kinds of drug. A bare symptom may name another tablet, as in "Solvin Cough". */
 export const DRUG_KINDS = setOf(`
   antifungal antiseptic antibacterial antacid laxative decongestant analgesic antigas antimicrobial
-  antiallergic antipyretic deworming medicated
+  antiallergic antipyretic deworming medicated hematinic sweetener cellular-energy
 `);
 
 /** Parts of such a claim. One alone may name a line, as in "Flexa Joint". */
 export const PARTS_OF_INDICATIONS = setOf(`
   joint bone muscle back knee liver kidney stomach urinary throat chest care relief health support
-  specialist treatment remedy nutrition drink pain
+  specialist treatment remedy nutrition drink pain low calorie
 `);
 
 /** Claims for which a brand makes a multivitamin of its own. */

@@ -2,7 +2,7 @@ import { setOf } from './list.js';
 
 /** Forms that are counted, and that outrank any other: "Fish Oil Capsules" are capsules. */
 export const DOSE_FORMS = `
-  tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets
+  tablet=tab=tabs=caplet=tablate=tabletten=tbs=tabets=pellet=pellets
   capsule=cap=caps=softgel=softgels=soft-gel=soft-gels=softgel-capsule=softgel-capsules=vcaps=vcap=vegicaps=vegicap=vegcaps=vegcap=veggiecaps=softules=softule=soflet=soflets=capsul=licaps
   gummy=gummies=gummy-bears=gummy-bear=gummie lozenge=pastille
   injection=inj=solution-for-injection=suspension-for-injection=powder-for-injection
@@ -17,7 +17,7 @@ export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags=in
 
 /** What a product for the skin or hair does. */
 export const USES = `
-  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam
+  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam=gel-moussant
   body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream
   hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
@@ -58,6 +58,9 @@ export const FLUIDS = setOf(`
 `);
 
 export const ORAL_USES = setOf('mouthwash gargle toothpaste');
+
+/** Words that show a gel to be swallowed. */
+export const SWALLOWED = setOf('antacid acidity heartburn digene gelusil');
 
 export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick talc');
 

@@ -21,7 +21,7 @@ export const INGREDIENTS = {
     tryptophan tyrosine gaba htp sea-buckthorn=seabuckthorn nmn
   `,
   minerals: `
-    calcium magnesium zinc iron=ferrous selenium chromium potassium iodine copper boron manganese
+    calcium magnesium zinc=zinc-oxide iron=ferrous selenium chromium potassium iodine copper boron manganese
   `,
   protein: `
     whey protein=proteins plant-protein=vegan-protein=plant-based-protein casein pea soy=soya albumen
@@ -30,7 +30,7 @@ export const INGREDIENTS = {
     energy-gel=energy-gels
     gainer creatine bcaa=bcaa-2-:-1-:-1=branched-chain-amino-acids=branched-chain-amino-acid eaa=essential-amino-acids glutamine=l-glutamine arginine=l-arginine carnitine=l-carnitine=l-carnitine-l-tartrate=carnitine-l-tartrate citrulline=l-citrulline alanine=beta-alanine taurine=l-taurine leucine=l-leucine lysine=l-lysine hmb zma cla=conjugated-linoleic-acid
     pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
-    nitric-oxide testosterone=testo tribulus=tribulus-terrestris garcinia=garcinia-cambogia green-coffee mct glucose dextrose
+    nitric-oxide testosterone=testo tribulus=tribulus-terrestris=tribulus-gokshura garcinia=garcinia-cambogia green-coffee mct glucose dextrose
     maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb
   `,
   ayurveda: `
@@ -129,13 +129,23 @@ export const CLASSICAL = setOf('vati ras chyawanprash');
 export const ENRICHMENTS = setOf('gold swarna jaggery');
 
 /** Powders that are unflavoured unless the title says otherwise. */
-export const PLAIN_BY_DEFAULT = `raw concentrate creatine glutamine citrulline`;
+export const PLAIN_BY_DEFAULT = setOf('raw concentrate creatine glutamine citrulline');
+
+/** What no brand sells both with and without sugar. */
+export const NEVER_SUGARED = setOf(`
+  pre-workout bcaa eaa creatine effervescent sweetener stevia xylitol erythritol
+`);
+
+/** Herbs whose oil is for the hair, whether or not the title says so. */
+export const HAIR_HERBS = setOf('bhringraj amla onion brahmi');
 
 /** What a source is always rich in, so that a title may name either or both. */
 export const SOURCES = {
   whey: 'protein',
   casein: 'protein',
   gainer: 'protein',
+  pea: 'plant-protein',
+  soy: 'plant-protein',
   'plant-protein': 'protein',
   'fish-oil': 'omega omega3 epa dha',
   'cod-liver-oil': 'omega3 epa dha vitamin-a vitamin-d',

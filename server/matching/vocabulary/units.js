@@ -54,7 +54,7 @@ export const BOASTS = setOf(`
   strains superfoods benefits signs calories calorie kcal cal sprays drops doses metered mdi md
   times step steps amino key probiotic botanicals extracts uses cups star layer layers trace other
   elements antioxidants enzymes superherbs vegetables fruits greens oils types amazing skin premium
-  pure organic plant clinically rare precious unique immunity washes applications
+  pure organic plant clinically rare precious unique immunity washes applications carat karat
 `);
 
 /** An inhaler's pack is its number of doses. */

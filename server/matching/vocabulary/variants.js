@@ -11,14 +11,14 @@ export const LINE_WORDS = `
   sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
   dt=dispersible=disintegrating sr=sustained-release er=extended-release pr=prolonged-release
   cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
-  fragrance-free=unscented mix
+  fragrance-free=unscented mix zero
 `;
 
 /** Line words that are ordinary praise once the name is over: "advanced formula", "extra care". */
 export const PRAISE = `
   ultra advance extra double triple super total active rapid lite strong special raw performance
   intense matte power pro max cold flu diabetic lean mass slim prime sport white black green red
-  blue pink yellow purple brown fragrance-free foaming keto next tan mix
+  blue pink yellow purple brown fragrance-free foaming keto next tan mix zero
 `;
 
 /** Line words that, on a cream or a wash, may only strengthen the claim that follows. */
@@ -32,7 +32,7 @@ export const GRADES = setOf('triple-strength extra-strength');
 
 export const AUDIENCES = `
   men=man=mens=male=him=gents women=woman=womens=female=her=ladies
-  kids=kid=child=children=childrens=toddler junior=jr paediatric=pediatric=ped=paed
+  kids=kid=child=children=childrens=toddler junior=jr paediatric=peadiatric=pediatric=ped=paed
   baby=babies=infant teen=teenager senior=elderly mother=mothers=mom=mama=prenatal=pregnancy
 `;
 

@@ -54,6 +54,7 @@ export const FILLERS = `
   pharmaceutical-grade food-grade therapeutic-grade solutions formulated specially which while when
   more-than follow-up metered-dose dose disposable=dispo botle=bottel=btl stip=strp cfc-free stage added other
   color=colour properties technology usda rda highly well dropper scoop dosage hours=hour=hrs mk-7
+  carat=karat buccal who-recommended informed-choice-uk phospholipid alcohol performance-series
 `;
 
 /** Words that follow a brand's own name, in some titles and not in others. */
@@ -61,7 +62,7 @@ export const BRAND_SUFFIXES = `
   herbals naturals organics botanicals essentials ayurveda ayurved nutrition wellness lifecare
   healthcare health pharma pharmacy labs lab laboratories cosmetics skincare professional paris
   london india foods sciences science biotech nutraceuticals remedies homeopathy natural herbal co
-  company pharmaceuticals lifesciences cosmeceuticals nutritions ayurvedics aushadhalaya pvt ltd
+  company pharmaceuticals lifesciences cosmeceuticals nutritions ayurvedics aushadhalaya oushadhasala pvt ltd
   limited usa australia
 `;
 
@@ -70,10 +71,10 @@ export const LINE_SUFFIXES = setOf('skincare professional');
 
 /** An unlisted word with one of these endings is English, and so a claim and not a coined name. */
 export const ENGLISH_ENDING =
-  /(?:ing|ness|tion|ful|ifier|ly|ated|i[sz]ed|ment|ist|[ai]tive|[ei]ous|[ai]ble|ical|atory|less|ified|ened|i[sz]er)s?$/;
+  /(?:ing|ness|tion|ful|ifier|ly|ated|i[sz]ed|ment|ist|[ai]tive|sive|[ei]ous|[ai]ble|ical|atory|less|ified|ened|i[sz]er)s?$/;
 
-/** The word before one of these names a range. */
-export const RANGE_WORDS = setOf('series range collection');
+/** The word before one of these names a range or a certificate, which stores mention or not. */
+export const AFTER_CLAIMS = setOf('series range collection tested certified approved verified');
 
 /** Short words that are never a medicine's suffix, and those that may also lead to a number. */
 export const NEVER_SUFFIXES = setOf('and the for new veg usp per all box can tub pcs net buy usa');

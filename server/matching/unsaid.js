@@ -1,0 +1,67 @@
+/* Words that one title may have and another lack, though both mean one product. */
+import { drugOf, isActive, isNutrient, isOwnName, isStrong, isTaste } from './name.js';
+import { missingFrom } from './nameWords.js';
+import { shareStrength } from './strength.js';
+import * as ingredients from './vocabulary/ingredients.js';
+import { GRADES } from './vocabulary/variants.js';
+
+const isPill = ({ form }) => form.dose === 'tablet' || form.dose === 'capsule';
+const saysAny = ({ words }, known) => words.some((word) => known.has(word));
+
+/** A baby's oil is for its body unless it says otherwise. */
+const isHairForm = ({ form, traits, words }) =>
+  ((form.textures.includes('oil') && !words.includes('baby')) || form.uses.includes('shampoo')) &&
+  !traits.some(({ group }) => group === 'site');
+
+const mayNameFlavour = ({ name, labels, asides, words }) =>
+  !words.includes('unflavoured') &&
+  (name.some(isTaste) ||
+    [...labels, ...asides].some((term) => isTaste(term) || term.kind === 'coined'));
+
+/**
+ * Whether a word of `a` adds nothing to a strength that both state: "Triple Strength", the fish oil
+ * of an omega-3, or the one drug of "Okacet Cetirizine 10 mg".
+ */
+export function followsFromStrength(term, a, b) {
+  if (!shareStrength(a, b)) return false;
+  if (term.word === 'fish-oil') return a.words.includes('omega3') && b.words.includes('omega3');
+  return GRADES.has(term.word) || (term === drugOf(a) && !b.name.some(isStrong));
+}
+
+/**
+ * Whether the nutrients that `a` adds to a line's own name are its formula, as in "Charge Vitamin C
+ * & Zinc". One nutrient alone may name another line, unless both state one strength.
+ */
+export function spellsOutFormula(added, a, b, shared) {
+  return (
+    added.filter(isNutrient).length >= (shareStrength(a, b) ? 1 : 2) &&
+    a.isRange &&
+    shared.some(({ kind }) => kind === 'coined') &&
+    !b.name.some(isActive) &&
+    missingFrom(a, b).length === 0
+  );
+}
+
+/** For each word, when a shopper assumes it of a product with the `shared` name. */
+const ASSUMED = new Map(
+  Object.entries({
+    women: (a, b, shared) => a.isForSkin && b.isForSkin && shared.some(isStrong),
+    hair: (a, b, shared) =>
+      isHairForm(a) &&
+      isHairForm(b) &&
+      (hasOwnName(a, shared) || shared.some(({ word }) => ingredients.HAIR_HERBS.has(word))),
+    unflavoured: (a, b, shared) =>
+      (isPill(a) ||
+        isPill(b) ||
+        shared.some(({ word }) => ingredients.PLAIN_BY_DEFAULT.has(word))) &&
+      ![a, b].some(mayNameFlavour),
+    'sugar-free': (a, b) => [a, b].every((parts) => saysAny(parts, ingredients.NEVER_SUGARED)),
+    spf: (a, b) => Boolean(a.spf || b.spf),
+  }),
+);
+
+const hasOwnName = ({ isTradeName }, shared) => isTradeName || shared.some(isOwnName);
+
+/** Whether a word is what a shopper assumes of a product with the `shared` name. */
+export const goesWithoutSaying = ({ word }, a, b, shared) =>
+  ASSUMED.get(word)?.(a, b, shared) ?? (hasOwnName(a, shared) && ingredients.DESCRIPTORS.has(word));
