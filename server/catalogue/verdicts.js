@@ -1,4 +1,4 @@
-import { compareListings, detailsOf, readListing } from '../matching/index.js';
+import { areOtherPacks, compareListings, detailsOf, readListing } from '../matching/index.js';
 import { isConflict } from './decisions.js';
 import { matchKeys } from './entries.js';
 
@@ -18,6 +18,9 @@ export function compareWithEntry({ shelf, members }, parts, entry, sharedCodes =
       ? readListing({ ...entry.source, barcodes: sharedCodes })
       : shelf.partsOf(entry);
   const result = compareListings(parts, described);
+  if (result.verdict === 'unsure' && areOtherPacks(parts, described)) {
+    return { ...result, verdict: 'different' };
+  }
   const veto = result.verdict === 'same' && members.vetoOf(entry, parts, unsaved);
   return veto ? vetoBy(veto) : result;
 }

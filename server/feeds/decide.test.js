@@ -38,6 +38,16 @@ test('a doubt between two products is listed once, also after a re-import', asyn
   }
 });
 
+test('a doubtful listing of another pack is not put to the operator', async (t) => {
+  const shop = await openShop(t);
+  const rows = [15, 20].map((count) => `z${count},Dolo 650 Tablet Mint Flavour ${count}s,31`);
+  await shop.load({ 'zepto.csv': feed(...rows) });
+  assert.deepEqual(
+    (await shop.reviews()).map(({ listing }) => listing.id),
+    ['z15'],
+  );
+});
+
 test('a link outlasts re-imports, but does not follow its id to another product', async (t) => {
   const shop = await openShop(t);
   await shop.load({ 'zepto.csv': feed(`z1,${VAGUE},31`) });

@@ -1,6 +1,7 @@
 import { compareListings } from './compare.js';
 import { audiencesOf } from './compareTraits.js';
 import { isNaming } from './name.js';
+import { comparePacks } from './pack.js';
 
 /** "jar", "refill" or undefined. */
 const containerOf = ({ traits }) => traits.find(({ group }) => group === 'container')?.word;
@@ -33,10 +34,14 @@ export function saysMore(parts, others) {
   return statementsOf(parts).some((statement) => !known.includes(statement));
 }
 
+/** An `unsure` verdict says nothing of the packs, which may rule a match out all the same. */
+export const areOtherPacks = (a, b) =>
+  !a.bundle && !b.bundle && comparePacks(a.pack, b.pack) === 'other';
+
 /** Whether two listings cannot be offers of one product, whatever that product leaves unsaid. */
 export function areAtOdds(a, b) {
   const [ours, theirs] = [containerOf(a), containerOf(b)];
   if (ours && theirs && ours !== theirs) return true;
   const { verdict } = compareListings(a, b);
-  return verdict === 'different' || verdict === 'other_pack';
+  return verdict === 'different' || areOtherPacks(a, b);
 }
