@@ -86,7 +86,7 @@ function readCount(tokens, at) {
       (next.glued || (isCountable(tokens[at - 1]) && isEdge(tokens[at + 2])))) ||
     (/^(n|each|veg)$/.test(next.text) && isEdge(tokens[at + 2])) ||
     units.PIECES.has(next.text) ||
-    (next.text === 'strips' && value > MOST_CONTAINERS) ||
+    (/^(strips|packs|bags)$/.test(next.text) && value > MOST_CONTAINERS) ||
     (units.PUFFS.has(next.text) && tokens.some(({ term }) => term.word === 'inhaler'));
   if (marked) return { ...amountOf('count', value, '', at, at + 1), firm: true };
   let to = at + 1;

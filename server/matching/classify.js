@@ -70,7 +70,7 @@ function takenCategory({ parts, text }, { named, told }, hinted, isSwallowed) {
     firstOf(named, SUPPLEMENTS),
     (isClassical || named.has('ayurveda')) && 'ayurveda',
     (named.has('medicines') || (parts.isMedicine && POTENCY.test(text))) && 'medicines',
-    byIngredients([...parts.labels, ...parts.told]),
+    byIngredients([...parts.labels, ...parts.formula, ...parts.told]),
     firstOf(told, ['ayurveda', ...SUPPLEMENTS, 'medicines']),
     isHerbPowder && 'ayurveda',
     isMisshelved ? 'vitamins' : hinted,

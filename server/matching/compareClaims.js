@@ -46,10 +46,11 @@ export function compareClaims(a, b, missing, shared) {
   );
   if (ours.length > 0 && theirs.length > 0) return doubt(`line: ${against(ours, theirs)}`);
   const alone = [...ours, ...theirs];
+  const namesLine = alone.length === 1 && claims.LINE_NAMES.has(alone[0].word);
   const isHarmless =
     alone.length === 0 ||
     (a.isTradeName && alone.every(isActive)) ||
     saysOnlyItsPurpose(a, b, missing, shared) ||
     (!isStrict && isAnchored(shared, alone));
-  return isHarmless ? null : doubt(`only one says ${list(alone)}`);
+  return isHarmless && !namesLine ? null : doubt(`only one says ${list(alone)}`);
 }

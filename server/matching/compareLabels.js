@@ -3,10 +3,14 @@ import { against, doubt, list } from './findings.js';
 import { isActive, isNaming, isStrong } from './name.js';
 import { shareStrength } from './strength.js';
 import { goesWithoutSaying } from './unsaid.js';
+import { COMMONPLACES, PURPOSES } from './vocabulary/claims.js';
 import { DESCRIPTORS } from './vocabulary/ingredients.js';
 import { GRADES } from './vocabulary/variants.js';
 
-export function compareLabels(a, b, shared) {
+const isLineClaim = ({ kind, word }) =>
+  kind === 'claim' && !PURPOSES.has(word) && !COMMONPLACES.has(word);
+
+export function compareLabels(a, b, missing, shared) {
   if (a.labels.length + a.asides.length + b.labels.length + b.asides.length === 0) return null;
   const unmatched = (terms, other) => terms.filter((term) => !other.words.includes(term.word));
   const [ours, theirs] = [unmatched(a.labels, b), unmatched(b.labels, a)];
@@ -15,6 +19,14 @@ export function compareLabels(a, b, shared) {
   const allTheirs = [...theirs.filter(isTelling), ...unmatched(b.asides, a)];
   if (allOurs.length > 0 && allTheirs.length > 0)
     return doubt(`variant: ${against(allOurs, allTheirs)}`);
+  const isOpposed = (labels, claims) => labels.some(isLineClaim) && claims.some(isLineClaim);
+  if (
+    a.isForSkin &&
+    !shared.some(isStrong) &&
+    (isOpposed(ours, missing[1]) || isOpposed(theirs, missing[0]))
+  ) {
+    return doubt(`line: ${against([...missing[0], ...ours], [...missing[1], ...theirs])}`);
+  }
   // Where only claims name a cosmetic, an unknown word further on may be its scent or its line.
   const unknown = [...allOurs, ...allTheirs].filter(({ kind }) => kind === 'coined');
   const isThin = a.isForSkin && shared.length > 0 && !shared.some(isNaming);

@@ -3,11 +3,18 @@ import { compareDescriptions, compareLabels } from './compareLabels.js';
 import { against, conflict, doubt, isIn, list } from './findings.js';
 import { isNaming, isNutrient, isStrong, isTaste } from './name.js';
 import { missingFrom, sharedBy } from './nameWords.js';
-import { followsFromStrength, goesWithoutSaying, spellsOutFormula } from './unsaid.js';
+import {
+  followsFromStrength,
+  goesWithoutSaying,
+  namesItsKind,
+  spellsOutFormula,
+} from './unsaid.js';
 
 /** The words of a's name that b lacks, but for those that only spell out what both names say. */
 function addedBy(a, b, shared) {
-  const added = missingFrom(b, a).filter((term) => !followsFromStrength(term, a, b));
+  const added = missingFrom(b, a).filter(
+    (term) => !followsFromStrength(term, a, b) && !goesWithoutSaying(term, a, b, shared),
+  );
   return spellsOutFormula(added, a, b, shared) ? added.filter((term) => !isNutrient(term)) : added;
 }
 
@@ -15,7 +22,7 @@ function addedBy(a, b, shared) {
 export function compareNames(a, b) {
   const shared = sharedBy(a, b);
   const [ours, theirs] = [addedBy(a, b, shared), addedBy(b, a, shared)];
-  const isNeeded = (term) => isNaming(term) && !goesWithoutSaying(term, a, b, shared);
+  const isNeeded = (term) => isNaming(term) && !namesItsKind(term, a, shared);
   const [needOurs, needTheirs] = [ours.filter(isNeeded), theirs.filter(isNeeded)];
   if (needOurs.length > 0 && needTheirs.length > 0) {
     const isFlavour = [...needOurs, ...needTheirs].every(isTaste);
@@ -35,7 +42,7 @@ export function compareNames(a, b) {
   }
   return (
     compareClaims(a, b, [ours, theirs], shared) ??
-    compareLabels(a, b, shared) ??
+    compareLabels(a, b, [ours, theirs], shared) ??
     compareDescriptions(a, b, shared)
   );
 }

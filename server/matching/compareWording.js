@@ -5,7 +5,7 @@ import { isNutrient } from './name.js';
 import { missingFrom } from './nameWords.js';
 import { isWord } from './tokens.js';
 import { PURPOSES } from './vocabulary/claims.js';
-import { PLAIN_LINES } from './vocabulary/variants.js';
+import { BASE_LINES, PLAIN_LINES } from './vocabulary/variants.js';
 import { LINE_SUFFIXES } from './vocabulary/wording.js';
 
 const LONGEST_SWAP = 3;
@@ -54,8 +54,7 @@ function ownWords(terms, a, b) {
 /** At the end of their titles, two stores may each have added a description of their own. */
 function mayBeDescriptions(ours, theirs) {
   const swapped = [...ours, ...theirs];
-  if (swapped.length === 2 && swapped.some(({ word }) => word === 'original' || word === 'natural'))
-    return false;
+  if (swapped.length === 2 && swapped.some(({ word }) => BASE_LINES.has(word))) return false;
   return swapped.some((term) => term.kind === 'claim' || isPlainLine(term));
 }
 

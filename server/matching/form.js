@@ -107,6 +107,8 @@ function compareMissing(stated, silent) {
   if (stated.form.dose && silent.pack.size && !silent.pack.size.counted && silent.pack.size.unit) {
     return stated.pack.size?.counted ? 'conflict' : 'doubt';
   }
+  // "10% Niacinamide" is a serum unless it says otherwise.
+  if (forms.join() === 'serum' && shareStrength(stated, silent)) return 'agree';
   // What a skincare product does is its name as much as anything: a scrub is not a moisturiser.
   if (stated.form.isNamed && stated.form.uses.some((word) => word !== 'sunscreen')) {
     return silent.words.includes('moisturising') && !stated.words.includes('moisturising')

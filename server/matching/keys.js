@@ -1,10 +1,11 @@
+import { stemOf } from './lexicon.js';
 import { drugOf, isOwnName, isStrong } from './name.js';
 import { remember } from './remember.js';
 import { MILLIGRAMS } from './vocabulary/units.js';
 
 const MOST_EXTRA_WORDS = 6;
 const MOST_FIGURES = 3;
-const OFTEN_UNSAID = new Set(['protein', 'unflavoured']);
+const OFTEN_UNSAID = new Set(['protein', 'whey', 'unflavoured', 'tea', 'spf']);
 
 /**
  * A sum over letters, so that neither the order of words nor the spaces between them count. Nor do
@@ -24,6 +25,7 @@ const total = (words) =>
   words.reduce((sum, word, at) => (words.indexOf(word) < at ? sum : (sum + weightOf(word)) | 0), 0);
 
 const wordsOf = (terms) => terms.map(({ word }) => (word === 'fish-oil' ? 'omega3' : word));
+const isSaid = ({ word }) => !OFTEN_UNSAID.has(word);
 const isOwn = (term) =>
   term.kind === 'coined' || (term.kind === 'variant' && term.word.length <= 2);
 
@@ -34,12 +36,16 @@ function namesOf(parts) {
     parts.isTradeName ||
     (!parts.isRange && drugOf(parts) && parts.figures.named.length > 0) ||
     name.some((term, at) => isOwnName(term) && !brandWords.includes(spelt[at]));
-  const own = (term) => isOwn(term) || (term.group === 'flavour' && term.word !== 'unflavoured');
-  const broad = (term) => own(term) || (isStrong(term) && !OFTEN_UNSAID.has(term.word));
+  const own = (term) => isSaid(term) && (isOwn(term) || term.group === 'flavour');
+  const broad = (term) => own(term) || (isSaid(term) && isStrong(term));
   const sums = [total([parts.brand, ...spelt])];
+  const stems = name.map((term, at) => (term.kind === 'coined' ? stemOf(spelt[at]) : term));
   // Further words of a brand look like a name of its own where the store gives no brand field.
   for (const identifies of hasOwnName ? [own, broad] : [broad]) {
-    const named = [parts.brand, ...wordsOf(name.filter(identifies))];
+    const named = [
+      parts.brand,
+      ...wordsOf((identifies === broad && hasOwnName ? stems : name).filter(identifies)),
+    ];
     const extra = wordsOf([...labels, ...told].filter(identifies)).slice(0, MOST_EXTRA_WORDS);
     sums.push(total(named));
     if (identifies === broad && hasOwnName) break;

@@ -35,6 +35,7 @@ const LISTS = [
 
 const SHORTEST_FOLDED = 7;
 const LONGEST_SUFFIX = 2;
+const SHORTEST_PART = 3;
 
 export const termOf = (word, kind, group = '') => ({ word, kind, group });
 
@@ -105,6 +106,15 @@ export const lookUp = remember((text) => {
     next: node?.next ?? null,
     number: SPELT_NUMBERS.get(text) ?? 0,
   };
+});
+
+/** The term of a word without the listed word that ends it: "Aquagel" may be written "Aqua Gel". */
+export const stemOf = remember((text) => {
+  for (let at = SHORTEST_PART; at <= text.length - SHORTEST_PART; at++) {
+    const ending = WORDS.get(text.slice(at))?.term;
+    if (ending && /form|variant|claim/.test(ending.kind)) return lookUp(text.slice(0, at)).term;
+  }
+  return lookUp(text).term;
 });
 
 /**

@@ -1,12 +1,10 @@
 import { interpret } from './interpret.js';
 import { isBreak } from './tokens.js';
-import { BLENDS, CLASSICAL, ENRICHMENTS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { PRAISE, RELEASES } from './vocabulary/variants.js';
 
 const PRAISING = setOf(PRAISE);
 const RELEASED = setOf(RELEASES);
-const BLENDED = setOf(BLENDS);
 const PACK_AMOUNTS = new Set(['measure', 'count', 'times', 'servings']);
 const NAMING_KINDS = new Set(['coined', 'ingredient', 'variant', 'claim']);
 const LISTING_CONNECTORS = new Set(['with', 'no', 'without', 'free-from']);
@@ -59,10 +57,11 @@ function clausesOf(tokens) {
       isListed = token.text === ',';
       if (!isListed) lead = '';
     } else if (token.term.kind !== 'sign') {
-      if (!clause) clauses.push((clause = { lead, isListed, tokens: [] }));
+      if (!clause) clauses.push((clause = { lead, isListed, isLast: false, tokens: [] }));
       clause.tokens.push(token);
     }
   }
+  if (clauses.length > 0) clauses.at(-1).isLast = true;
   return clauses;
 }
 
@@ -102,8 +101,10 @@ function isAlwaysNamed({ lead, tokens }, at, isForSkin) {
 }
 
 function placeLater(clause, isFirst, isForSkin) {
-  const { lead, isListed, tokens } = clause;
-  const isShort = isLabel(tokens, isForSkin);
+  const { lead, isListed, isLast, tokens } = clause;
+  // "Face Wash - Oil Clear Glow, 60 g": claims that are all that follows may name the line.
+  const isOnly = isForSkin && isFirst && isLast && tokens.length <= LONGEST_LABEL;
+  const isShort = isOnly || isLabel(tokens, isForSkin);
   const label = isShort && !lead;
   const isPure = label && !tokens.some(({ term }) => isStrong(term) || term.kind === 'claim');
   const isBrief = isShort || tokens.filter(isMeaningful).length <= 2;
@@ -125,18 +126,6 @@ function placeLater(clause, isFirst, isForSkin) {
 /** In "Blush & Glow - Strawberry Gel Face Wash" the name runs on as far as its form. */
 const continuesName = ({ lead, tokens }) =>
   !lead && tokens.length <= LONGEST_CONTINUATION && tokens.some(isForm);
-
-/** In "Ginseng with Ashwagandha" the second ingredient is part of the name. */
-function joinAddedIngredient(tokens) {
-  const at = tokens.findIndex((token) => token.place !== 'head' && token.term.kind !== 'sign');
-  if (tokens[at]?.term.word !== 'with') return;
-  const pair = [tokens[at - 1], tokens[at + 1]];
-  if (CLASSICAL.has(pair[0]?.term.word) && ENRICHMENTS.has(pair[1]?.term.word))
-    pair[1].place = 'label';
-  if (pair.every((token) => token?.term.kind === 'ingredient' && !BLENDED.has(token.term.word))) {
-    pair[1].place = 'head';
-  }
-}
 
 /**
  * Sets each token's `place`: 'head' for the name proper, 'label' for a short clause that may be
@@ -176,5 +165,4 @@ export function placeWords(tokens, { isForSkin, needsName }) {
       placeLater({ lead: '', tokens: clause.tokens.slice(end) }, later++ === 0, isForSkin);
     }
   });
-  joinAddedIngredient(tokens);
 }

@@ -21,7 +21,10 @@ function endOfNoise(tokens, at) {
   const { text, glued } = tokens[at + 1];
   const then = tokens[at + 2];
   if (text === 'x') {
-    const isClaimed = /claim|ingredient/.test(then?.term.kind) && then.text !== 'strength';
+    const isClaimed =
+      /claim|ingredient/.test(then?.term.kind) &&
+      then.text !== 'strength' &&
+      !/taste|flavour/.test(then.term.group);
     return isClaimed || then?.text === '/' ? at + 1 : -1;
   }
   if (text === 'in' && (isNumber(then) || then?.text === 'one')) return at + 2;
@@ -30,14 +33,15 @@ function endOfNoise(tokens, at) {
   if (text === '/' && value === 1 && units.ORDINALS.has(tokens[at + 3]?.text)) return at + 3;
   if (units.PERIODS.has(text) && units.COURSES.has(then?.text)) return at + 2;
   if (!units.BOASTS.has(text) || !isBoast(tokens, at)) return -1;
-  return text === 'h' ? at + 1 : at;
+  return units.HOURS.has(text) || units.PERIODS.has(text) ? at + 1 : at;
 }
 
 /** "After 6 months" and "2-5 years", whose value is the youngest age. */
 function readAge(tokens, at) {
   const { value } = tokens[at];
   const upper = tokens[at + 1].text === 'to' ? at + 2 : at + 1;
-  const unit = isNumber(tokens[upper]) && tokens[upper].value > value ? upper + 1 : at + 1;
+  const isRange = isNumber(tokens[upper]) && tokens[upper].value > value;
+  const unit = isRange || tokens[upper]?.text === '+' ? upper + 1 : at + 1;
   if (!units.AGES.has(tokens[unit]?.text)) return null;
   const from = units.AGE_LIMITS.has(tokens[at - 1]?.text) ? at - 1 : at;
   return amountOf('age', value, '', from, unit);

@@ -1,4 +1,5 @@
 import { normaliseBarcode } from '../../rules/barcode.js';
+import { placeAddition } from './additions.js';
 import { readAmounts } from './amounts.js';
 import {
   FORMULAS,
@@ -63,6 +64,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed, hide
     isForSkin: forSkin,
     needsName: isCosmetic || (!isTradeName && (isPrefixed || isHouse)),
   });
+  placeAddition(tokens, forSkin);
   const brandWords = words.slice(brand.first, brand.last + 1);
   const bundle = readBundle({ tokens, amounts, brandWords, pack, packField });
   const sorted = sortWords(tokens, brand, packField.terms, bundle || !brand.id);
@@ -82,6 +84,7 @@ function readTitle({ text, words, brand, brandField, packField, isPrefixed, hide
     asides: sorted.asides,
     traits: sorted.traits,
     told: sorted.told,
+    formula: sorted.formula,
     words: sorted.words,
     wording: wordingOf(tokens, brand),
     figures,

@@ -5,6 +5,8 @@ import { OF_ANIMAL_ORIGIN } from './vocabulary/ingredients.js';
 const listed = (text) => lookUp(text).term;
 const lineWord = (word) => termOf(word, 'variant', 'line');
 const isTexture = (token) => token?.term.group === 'texture';
+const isActive = (token) =>
+  token?.term.kind === 'ingredient' && !/taste|flavour/.test(token.term.group);
 const has = (tokens, word) => tokens.some(({ term }) => term.word === word);
 
 /** "Neem Pack, 50 g". */
@@ -27,7 +29,7 @@ const plantMade = ({ after }) => OF_ANIMAL_ORIGIN.has(after?.term.word) && lineW
 const cleanser = ({ token, after }) =>
   token.text === 'cleansing' && (isTexture(after) || after?.text === 'milk') && listed('cleanser');
 
-/** Juices boast of it, while a chyawanprash without sugar is a product of its own. */
+/** Juices boast of it, while a chyawanprash without sugar, or for diabetes, is another product. */
 const sugarFree = ({ tokens }) => has(tokens, 'chyawanprash') && listed('sugarfree');
 
 /** A drink's powder that comes in a box is its refill. */
@@ -46,6 +48,9 @@ const sumOfPacks = ({ before, tokens }) =>
   tokens.some(({ amount }) => amount?.type === 'times' && amount.to < before.amount.from) &&
   listed('net');
 
+/** "Glucosamine Plus MSM". */
+const conjunction = ({ before, after }) => isActive(before) && isActive(after) && listed('and');
+
 /**
  * Words with a second sense that their neighbours show. Each entry gives the term for that sense,
  * or a falsy value, from `{ token, before, after, tokens, isForSkin }`.
@@ -58,7 +63,11 @@ export const SENSES = new Map(
     veg: plantMade,
     clean: cleanser,
     'no-added-sugar': sugarFree,
+    diabetic: sugarFree,
     box: refill,
+    matte: ({ after }) => after?.text === 'finish' && termOf('matte', 'claim'),
+    plus: conjunction,
+    mix: ({ before }) => before?.term.word === 'electrolyte' && listed('blend'),
     solution: remedy,
     total: sumOfPacks,
     volume: ({ after }) => after?.text === ':' && listed('net'),

@@ -10,9 +10,9 @@ const TRUE_ANYWHERE = setOf('container injector skin grind');
 const PACKAGING = setOf('container injector');
 
 /**
- * Sorts the words into the `name`, its `labels`, `asides` and `traits`, the description (`told`) and
- * all `words`. `spelt` is the name as the title spells it, and `written` the same with its brand,
- * forms and small words.
+ * Sorts the words into the `name`, its `labels`, `asides` and `traits`, the description (`told`), the
+ * `formula` that a trade name implies, and all `words`. `spelt` is the name as the title spells it,
+ * and `written` the same with its brand, forms and small words.
  */
 export function sortWords(tokens, brand, packTerms, isWhole) {
   const sorted = {
@@ -23,6 +23,7 @@ export function sortWords(tokens, brand, packTerms, isWhole) {
     asides: [],
     traits: [],
     told: [],
+    formula: [],
     words: [],
   };
   const formula = FORMULAS.get(brand.id);
@@ -44,7 +45,10 @@ export function sortWords(tokens, brand, packTerms, isWhole) {
     if (kind === 'filler' || kind === 'connector') continue;
     if (!sorted.words.includes(word)) sorted.words.push(word);
     if (kind === 'form') continue;
-    if (!isWhole && formula?.includes(word)) continue;
+    if (!isWhole && formula?.includes(word)) {
+      sorted.formula.push(token.term);
+      continue;
+    }
     const term = implied?.has(word) ? termOf(word, 'claim') : token.term;
     const place = isWhole ? 'head' : token.place;
     if (place === 'aside' && isStrong(term)) sorted.asides.push(term);

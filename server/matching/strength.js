@@ -27,6 +27,8 @@ export function readFigures(amounts, tokens) {
   const figures = { named: [], told: [] };
   for (const { type, value, unit, from } of amounts) {
     if (type !== 'bare' && type !== 'strength') continue;
+    // "Suncros 50 Gel SPF 50" says its SPF twice.
+    if (!unit && amounts.some((other) => other.type === 'spf' && other.value === value)) continue;
     const figure = { value, unit };
     if (tokens[from].place === 'tail' || tokens[from].place === 'aside') {
       const standsAlone = !tokens[from - 1]?.place && !countsSomething(tokens[from + 1]);

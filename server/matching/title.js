@@ -3,7 +3,8 @@ import { cleanText } from './tokens.js';
 const STOCK_CODE = /\b(?:[A-Z]{2}_)?B0[A-Z\d]{8}(?:_[A-Z]{2})?\b/;
 const DASHED_NUMBER = /\b(omega|spf) ?- ?(?=\d)/gi;
 const THREE_OMEGAS = /\bomega-? ?3[ ,/:-]{1,3}6(?:[ ,/:&-]|and){1,4}9\b/gi;
-const CUT_WORD = /[^ ]{0,30} ?\.\.\.$/;
+// "For Men and Wom..." is not for men alone.
+const CUT_WORD = /(?:\b(?:wo)?men (?:and|&) )?[^ ]{0,30} ?\.\.\.$/i;
 const CUT_IN_PACK = /(?: \+|\bx|\beach|\b(?:pack|set)(?: of?)?|\(pac?) ?\.\.\.$/i;
 
 /**

@@ -2,8 +2,9 @@
 import { drugOf, isActive, isNutrient, isOwnName, isStrong, isTaste } from './name.js';
 import { missingFrom } from './nameWords.js';
 import { shareStrength } from './strength.js';
+import { BRANDS_FOR_MEN } from './vocabulary/brands.js';
 import * as ingredients from './vocabulary/ingredients.js';
-import { GRADES } from './vocabulary/variants.js';
+import { FOR_DIABETES, GRADES } from './vocabulary/variants.js';
 
 const isPill = ({ form }) => form.dose === 'tablet' || form.dose === 'capsule';
 const saysAny = ({ words }, known) => words.some((word) => known.has(word));
@@ -34,7 +35,8 @@ export function followsFromStrength(term, a, b) {
  */
 export function spellsOutFormula(added, a, b, shared) {
   return (
-    added.filter(isNutrient).length >= (shareStrength(a, b) ? 1 : 2) &&
+    added.filter((term) => isNutrient(term) && !ingredients.DESCRIPTORS.has(term.word)).length >=
+      (shareStrength(a, b) ? 1 : 2) &&
     a.isRange &&
     shared.some(({ kind }) => kind === 'coined') &&
     !b.name.some(isActive) &&
@@ -56,6 +58,14 @@ const ASSUMED = new Map(
         shared.some(({ word }) => ingredients.PLAIN_BY_DEFAULT.has(word))) &&
       ![a, b].some(mayNameFlavour),
     'sugar-free': (a, b) => [a, b].every((parts) => saysAny(parts, ingredients.NEVER_SUGARED)),
+    diabetic: (a, b, shared) => shared.some(({ word }) => FOR_DIABETES.has(word)),
+    whey: (a, b, shared) =>
+      shared.some(({ word }) => word === 'isolate') &&
+      ![a, b].some((parts) => saysAny(parts, ingredients.PLANT_PROTEINS)),
+    men: (a) => BRANDS_FOR_MEN.has(a.brand),
+    'fragrance-free': (a, b) => [a, b].every(({ form }) => form.uses.includes('serum')),
+    lubricant: (a, b, shared) => shared.some(({ word }) => word === 'eye'),
+    tea: (a, b) => [a, b].some(({ form }) => form.portion === 'tea-bag'),
     spf: (a, b) => Boolean(a.spf || b.spf),
   }),
 );
@@ -64,4 +74,8 @@ const hasOwnName = ({ isTradeName }, shared) => isTradeName || shared.some(isOwn
 
 /** Whether a word is what a shopper assumes of a product with the `shared` name. */
 export const goesWithoutSaying = ({ word }, a, b, shared) =>
-  ASSUMED.get(word)?.(a, b, shared) ?? (hasOwnName(a, shared) && ingredients.DESCRIPTORS.has(word));
+  Boolean(ASSUMED.get(word)?.(a, b, shared));
+
+/** Whether a word only says what kind of thing a product with a name of its own is. */
+export const namesItsKind = ({ word }, a, shared) =>
+  hasOwnName(a, shared) && ingredients.DESCRIPTORS.has(word);

@@ -1,5 +1,22 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ['Nutrivia Glucosamine Plus MSM, 30 Tablets', 'Nutrivia Glucosamine + MSM Bottle Of 30 Tablets'],
+  [
+    'Nutrivia Zorbix Mass Weight Gainers/Mass Gainers (3 kg, Chocolate)',
+    'Nutrivia Zorbix Mass, 6.6 lb, Chocolate',
+  ],
+  ['Nutrivia Gold Iso Whey Protein Chocolate 2 kg', 'Nutrivia Gold ISO, 2 kg, Chocolate'],
+  ['Nutrivia Iron | Gentle on the Stomach | 60 Capsules', "Nutrivia Iron Capsule 60's"],
+  [
+    'Nutrivia Probiotics 30 Billion CFU Capsules (60 No)',
+    "Nutrivia Probiotics 30 Billion Capsule 60's",
+  ],
+  ['Juniva DM Diabetes Care Vanilla Powder 400 g', 'Juniva DM Vanilla Powder 400 g'],
+  ['Vedika Tulsi Ginger Tea ¦ ¦ box of 25 tea bags', 'Vedika Tulsi Ginger Tea Bags (25 Bags)'],
+  ['Dermia Retinol 0.5% in Squalane Serum 30 ml', 'Dermia Retinol 0.5% in Squalane 30 ml'],
+  ['Dermia Zorbix 50 Aquagel SPF 50 100 g', 'Dermia Zorbix Aqua Gel SPF 50, 100 g'],
+  ['Dermia Zorbix Sunscreen SPF 50 | Matte Finish | 50 g', 'Dermia Zorbix Sunscreen SPF 50 50 g'],
+  ['Dermia Deep Clean Face Wash 100 g, For Men and Wom...', 'Dermia Deep Clean Face Wash 100 g'],
   ['ZORVEX L TABLET 10 S', 'Zorvex-L Tablet ¦ ¦ strip of 10 tablets'],
   ['Zorvex 70Md Nasal Spray 7Gm', 'Zorvex Nasal Spray ¦ ¦ packet of 7 gm Nasal Spray'],
   ["Zorvex 1gm Tablet 3'S", 'Zorvex 1000 Tablet ¦ ¦ strip of 3 tablets'],
@@ -127,6 +144,9 @@ export const OTHER_PACK = [
 ];
 
 export const DIFFERENT = [
+  ['Nutrivia Creatine HCl 250 g', 'Nutrivia Creatine Monohydrate 250 g'],
+  ["Nutrivia Daily Active for Women Capsule 30's", "Nutrivia Daily Active Capsule 30's"],
+  ["Nutrivia Melatonin Fast Dissolve 5mg Tablet 60's", "Nutrivia Melatonin 5mg Tablet 60's"],
   ["Zorvex C2+ Capsule 10's", "Zorvex C2 Capsule 10's"],
   ['Fizzo Zero Powder - Orange 500 g', 'Fizzo Orange Powder 500 g'],
   ['Himalaya Organic Ashwagandha, 60 Caplets', "Himalaya Ashvagandha Tablet 60's"],
@@ -192,6 +212,16 @@ export const DIFFERENT = [
 ];
 
 export const UNSURE = [
+  [
+    'Nutrivia Vitamin C 1000mg with Zinc Tablets (120 No)',
+    "Nutrivia Vitamin C 1000mg Tablet 120's",
+  ],
+  ['Vedika Shilajit Resin with Ashwagandha, 20 g', 'Vedika Shilajit Resin 20 g'],
+  ['Nutrivia Zorbix Burn Pre Workout Mango 300 g', 'Nutrivia Zorbix Pre Workout Mango 300 g'],
+  ['Juniva Renal Vanilla Powder 400 g', 'Juniva Vanilla Powder 400 g'],
+  ['Vedika Chyawanprash for Diabetes Care 500 g', 'Vedika Chyawanprash for Daily Health 500 g'],
+  ['Dermia Mild Face Wash - Oil Clear Glow 60 g', 'Dermia Fresh Renewal Mild Face Wash 60 g'],
+  ['Dermia Peach Intense Moisture Lotion 120 ml', 'Dermia Peach Moisture Lotion 120 ml'],
   ['Zorvex Naturals Cough Syrup 100 ml', 'Zorvex Cough Syrup 100 ml'],
   ['Dermia Moisturising Cream for Men 50 g', 'Dermia Moisturising Cream 50 g'],
   [

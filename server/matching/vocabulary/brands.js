@@ -9,7 +9,7 @@ export const BRANDS = `
   muscletech=muscle-tech myprotein=my-protein bigmuscles=big-muscles ultimate-nutrition
   universal-nutrition as-it-is=asitis=as-it-is-nutrition fast-and-up=fast-up=fastandup=fast-n-up=fastup
   gnc=gnc-herbal-plus=gnc-pro-performance dymatize isopure avvatar nakpro oziva plix=plix-the-plant-fix=plant-fix-plix kapiva wellbeing-nutrition carbamide-forte
-  himalayan-organics truebasics=true-basics natures-bounty=nature-bounty
+  gat=gat-sport myfitfuel=myfitfuel-mff himalayan-organics=vlados-himalayan-organics truebasics=true-basics natures-bounty=nature-bounty
   natures-velvet=nature-velvet natures-essence=nature-essence nature-made healthvit healthaid=health-aid
   healthyhey=healthy-hey pure-nutrition zenith-nutrition the-whole-truth=whole-truth yoga-bar=yogabar
   ritebite=rite-bite true-elements be-bodywise=bodywise man-matters power-gummies seven-seas=sevenseas
@@ -24,7 +24,7 @@ export const BRANDS = `
   schwabe=dr-willmar-schwabe=willmar-schwabe=dr-willmar-schwabe-india bakson=baksons dr-batras=dr-batra
   dr-sheths=dr-sheth the-derma-co=derma-co=dermaco=thedermaco the-face-shop=face-shop
   the-body-shop=body-shop the-moms-co=moms-co the-man-company the-ordinary forest-essentials
-  wow=wow-skin-science=wow-life-science mamaearth=mama-earth mcaffeine=m-caffeine minimalist plum
+  wow=wow-skin-science=wow-life-science mamaearth=mama-earth mcaffeine=m-caffeine=mcaffeine-naked-and-raw minimalist plum
   dot-and-key=dot-key clean-and-clear=clean-clear=clean-n-clear glow-and-lovely=glow-lovely
   fair-and-lovely fair-and-handsome lacto-calamine la-shield la-roche-posay loreal=loreal-paris=l-oreal
   garnier=garnier-skin-naturals ponds=pond lakme nivea olay neutrogena cetaphil cerave aveeno sebamed
@@ -44,7 +44,7 @@ export const BRANDS = `
   labrada scivation cellucor musclepharm=muscle-pharm bpi-sports=bpi rule-1=rule-one scitron
   steadfast ronnie-coleman kevin-levrone one-science protein-world origin-nutrition cosmix zingavita
   setu chicnutrix unived nutrafirst naturyz trexgenics sharrets bold-care mars-by-ghc
-  upakarma krishnas=krishna vedic-roots just-jaivik merlion-naturals sandu unjha vyas axiom
+  upakarma krishnas=krishna vedic-roots just-jaivik merlion-naturals sandu unjha vyas axiom=axiom-jeevan-ras
   swadeshi vaidyaratnam nagarjuna dindayal deep-ayurveda rasayanam auric siddhayu
   aqualogica foxtale pilgrim deconstruct chemist-at-play conscious-chemist juicy-chemistry
   organic-harvest vaadi-herbals=vaadi oshea-herbals=oshea shahnaz-husain beardo ustraa man-arden
@@ -67,6 +67,7 @@ export const TRADE_NAMES = `
   dolo=paracetamol crocin=paracetamol calpol=paracetamol pacimol=paracetamol betadine=povidone
   electral enerzal glucon-d=glucose protinex threptin digene gelusil gaviscon eno=salt pudin-hara
   naturolax softovac cremaffin duphalac=lactulose volini moov omnigel boroline strepsils
+  nicotex=nicotine orsl=electrolyte ring-guard itch-guard
   dr-ortho tiger-balm sugar-free-gold sugar-free-natura sugar-free-green
 `;
 
@@ -102,7 +103,7 @@ export const MAKERS = `
   emcure eris galderma haleon hul unilever janssen boehringer astrazeneca danone nutricia meyer
   nestle cadbury emami amway
   vitabiotics brinton curatio glowderma ethicare canixa leeford hegde wallace indoco hetero biocon
-  allergan alcon organon dr-reddys=dr-reddy sun-pharma micro-labs
+  allergan alcon organon dr-reddys=dr-reddy sun-pharma micro-labs british-biologicals
 `;
 
 /** Any of these in a brand field marks it as a company's name. */

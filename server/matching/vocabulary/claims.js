@@ -84,6 +84,7 @@ export const CLAIMS = `
   haemoglobin=hemoglobin platelet worm deworming hemorrhoid=haemorrhoid fissure gout rheumatism
   rheumatic spondylitis insomnia vertigo tension depression hca withanolide curcuminoid saponin
   fulvic bean silk cellular-energy cellular-health hematinic=haematinic sweetener=sweetner water-light zero-calorie=zero-calories
+  meal-replacement thermogenic dissolve=dissolves=dissolving
   korean japanese himalayan moroccan norwegian kashmiri siberian african australian brazilian peruvian
   blood-glucose glucose-meter glucose-strip=glucose-strips cold-gel-pack
 `;
@@ -116,6 +117,12 @@ export const DRUG_KINDS = setOf(`
 export const PARTS_OF_INDICATIONS = setOf(`
   joint bone muscle back knee liver kidney stomach urinary throat chest care relief health support
   specialist treatment remedy nutrition drink pain low calorie
+`);
+
+/** Claims that are a line's name when a title adds just the one: "Nitraflex Burn". */
+export const LINE_NAMES = setOf(`
+  burn restore renew revive repair ultimate expert signature odourless organic focus calm shield guard
+  renal hepatic cardiac complete oil-free matte intense ultra extra super advance
 `);
 
 /** Claims for which a brand makes a multivitamin of its own. */

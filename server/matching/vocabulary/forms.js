@@ -20,7 +20,7 @@ export const USES = `
   cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam=gel-moussant
   body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream
   hand-wash=handwash scrub=facescrub=exfoliator
-  mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum
+  mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum essence
   sunscreen=sunblock=sun-screen=sun-block=suncream=sun-protect=sun-cream
   soap=bathing-soap=bath-soap=bathing-bar=soap-bar=cleansing-bar=syndet-bar shampoo conditioner kit bleach primer
   sanitizer=sanitiser mouthwash=mouth-wash gargle toothpaste mist
@@ -54,7 +54,7 @@ export const FORMS_IN_DOSES = setOf('oil gel');
 
 export const FLUIDS = setOf(`
   lotion oil syrup suspension expectorant drops solution liquid tonic juice spray roll-on liniment
-  dilution tincture cleanser body-wash hand-wash toner serum shampoo mist mouthwash sanitizer
+  dilution tincture cleanser body-wash hand-wash toner serum essence shampoo mist mouthwash sanitizer
 `);
 
 export const ORAL_USES = setOf('mouthwash gargle toothpaste');
@@ -90,4 +90,5 @@ export const MEDICINE_FORMS = setOf(`
 export const ALSO_CALLED = new Map([
   ['toner', 'mist'],
   ['spray', 'mist'],
+  ['serum', 'essence'],
 ]);

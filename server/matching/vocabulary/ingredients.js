@@ -28,10 +28,10 @@ export const INGREDIENTS = {
   `,
   fitness: `
     energy-gel=energy-gels
-    gainer creatine bcaa=bcaa-2-:-1-:-1=branched-chain-amino-acids=branched-chain-amino-acid eaa=essential-amino-acids glutamine=l-glutamine arginine=l-arginine carnitine=l-carnitine=l-carnitine-l-tartrate=carnitine-l-tartrate citrulline=l-citrulline alanine=beta-alanine taurine=l-taurine leucine=l-leucine lysine=l-lysine hmb zma cla=conjugated-linoleic-acid
+    gainer=weight-gainers-/-mass-gainers creatine creatine-hcl=creatine-hydrochloride bcaa=bcaa-2-:-1-:-1=branched-chain-amino-acids=branched-chain-amino-acid eaa=essential-amino-acids glutamine=l-glutamine arginine=l-arginine carnitine=l-carnitine=l-carnitine-l-tartrate=carnitine-l-tartrate citrulline=l-citrulline alanine=beta-alanine taurine=l-taurine leucine=l-leucine lysine=l-lysine hmb zma cla=conjugated-linoleic-acid
     pre-workout=preworkout post-workout intra-workout electrolyte caffeine fat-burner=burner
     nitric-oxide testosterone=testo tribulus=tribulus-terrestris=tribulus-gokshura garcinia=garcinia-cambogia green-coffee mct glucose dextrose
-    maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb
+    maltodextrin apple-cider-vinegar=acv=apple-cider=cider-vinegar isotonic carb=carbohydrate
   `,
   ayurveda: `
     ashwagandha=ashvagandha=aswagandha=ashwagandh=ashwaganda=asvagandha=withania-somnifera=withania=indian-ginseng shilajit=shilajeet=silajit=shilajith
@@ -53,7 +53,7 @@ export const INGREDIENTS = {
     niacinamide hyaluronic salicylic glycolic lactic kojic azelaic mandelic ferulic retinol ceramide
     peptide arbutin=alpha-arbutin aha bha pha squalane bakuchiol cica=centella=centella-asiatica=gotu-kola benzoyl tranexamic urea
     glycerin=glycerine calamine charcoal clay=mud multani=multani-mitti ubtan tea-tree=teatree
-    shea argan jojoba rosehip olive sandalwood=sandal=chandan lavender jasmine hibiscus chamomile
+    shea argan jojoba rosehip=rose-hip=rose-hips olive sandalwood=sandal=chandan lavender jasmine hibiscus chamomile
     rosemary eucalyptus lemongrass cucumber tomato carrot avocado walnut apricot rice oat=oatmeal
     seaweed pearl snail bamboo onion castor sesame mustard wheatgerm petroleum rose-water=rosewater=gulab-jal
     kaolin calendula kakadu mulberry witch-hazel willow-bark redensyl procapil panthenol allantoin
@@ -122,6 +122,8 @@ export const DESCRIPTORS = setOf(`
   multivitamin protein whey chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
 `);
 
+export const PLANT_PROTEINS = setOf('plant plant-protein pea soy rice yeast');
+
 export const OF_ANIMAL_ORIGIN = setOf('omega omega3 omega369 collagen');
 
 /** Classical preparations, which come with and without gold or jaggery under one name. */
@@ -133,7 +135,7 @@ export const PLAIN_BY_DEFAULT = setOf('raw concentrate creatine glutamine citrul
 
 /** What no brand sells both with and without sugar. */
 export const NEVER_SUGARED = setOf(`
-  pre-workout bcaa eaa creatine effervescent sweetener stevia xylitol erythritol
+  pre-workout bcaa eaa creatine effervescent gum sweetener stevia xylitol erythritol
 `);
 
 /** Herbs whose oil is for the hair, whether or not the title says so. */
@@ -144,6 +146,7 @@ export const SOURCES = {
   whey: 'protein',
   casein: 'protein',
   gainer: 'protein',
+  mass: 'gainer protein',
   pea: 'plant-protein',
   soy: 'plant-protein',
   'plant-protein': 'protein',

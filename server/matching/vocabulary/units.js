@@ -68,10 +68,11 @@ export const ORDINALS = setOf('st nd rd th');
 
 /** "30 Day Pack" says how long it lasts. */
 export const PERIODS = setOf('day days week weeks month months');
+export const HOURS = setOf('h hr');
 export const COURSES = setOf('pack supply course plan');
 
 export const AGE_LIMITS = setOf('after above over under below from age ages');
-export const AGES = setOf('years year yrs yr months month');
+export const AGES = setOf('years year yrs yr y months month');
 
 /** "25 g protein" describes a serving. */
 export const PER_SERVING = setOf(`

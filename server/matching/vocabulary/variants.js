@@ -9,7 +9,7 @@ export const LINE_WORDS = `
   intense=intensive matte=mattifying tinted foaming=foam waterproof micellar peel-off=peeloff=peel sheet
   tan=detan=de-tan unsweetened diabetic=diabetes keto lean mass slim power
   sugar-free=sugarfree=sf=sugarless=sugar-less=without-sugar
-  dt=dispersible=disintegrating sr=sustained-release er=extended-release pr=prolonged-release
+  dt=dispersible=disintegrating=fast-dissolve=mouth-dissolving sr=sustained-release er=extended-release pr=prolonged-release
   cr=controlled-release mr=modified-release ds=double-strength triple-strength extra-strength
   fragrance-free=unscented mix zero
 `;
@@ -27,13 +27,19 @@ export const INTENSIFIERS = setOf('intense ultra extra super advance');
 /** Words that say nothing alone, but name the plain line where another title has its own word. */
 export const PLAIN_LINES = setOf('original natural pure herbal premium');
 
+/** Those that are a line's name even at the end of a title. */
+export const BASE_LINES = setOf('original natural standard');
+
 /** Line words that say no more than the strength does. */
 export const GRADES = setOf('triple-strength extra-strength');
+
+/** Suffixes of nutrition drinks that stand for diabetes. */
+export const FOR_DIABETES = setOf('d dm db');
 
 export const AUDIENCES = `
   men=man=mens=male=him=gents women=woman=womens=female=her=ladies
   kids=kid=child=children=childrens=toddler junior=jr paediatric=peadiatric=pediatric=ped=paed
-  baby=babies=infant teen=teenager senior=elderly mother=mothers=mom=mama=prenatal=pregnancy
+  boys girls baby=babies=infant=new-born=newborn teen=teenager senior=elderly mother=mothers=mom=mama=prenatal=pregnancy
 `;
 
 export const TIMES = `day night=overnight=nite`;

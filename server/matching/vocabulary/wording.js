@@ -53,8 +53,8 @@ export const FILLERS = `
   keto-friendly diabetic-friendly travel-friendly pack-may-vary color-may-vary=colour-may-vary
   pharmaceutical-grade food-grade therapeutic-grade solutions formulated specially which while when
   more-than follow-up metered-dose dose disposable=dispo botle=bottel=btl stip=strp cfc-free stage added other
-  color=colour properties technology usda rda highly well dropper scoop dosage hours=hour=hrs mk-7
-  carat=karat buccal who-recommended informed-choice-uk phospholipid alcohol performance-series
+  color=colour properties technology usda rda highly deeply well dropper scoop dosage hours=hour=hrs mk-7
+  carat=karat buccal who-recommended informed-choice-uk phospholipid alcohol performance-series signature-series tetra-pack=tetrapack on
 `;
 
 /** Words that follow a brand's own name, in some titles and not in others. */
@@ -63,7 +63,7 @@ export const BRAND_SUFFIXES = `
   healthcare health pharma pharmacy labs lab laboratories cosmetics skincare professional paris
   london india foods sciences science biotech nutraceuticals remedies homeopathy natural herbal co
   company pharmaceuticals lifesciences cosmeceuticals nutritions ayurvedics aushadhalaya oushadhasala pvt ltd
-  limited usa australia
+  limited usa australia research
 `;
 
 /** Those that some brands use for one line only. */
@@ -77,5 +77,7 @@ export const ENGLISH_ENDING =
 export const AFTER_CLAIMS = setOf('series range collection tested certified approved verified');
 
 /** Short words that are never a medicine's suffix, and those that may also lead to a number. */
-export const NEVER_SUFFIXES = setOf('and the for new veg usp per all box can tub pcs net buy usa');
+export const NEVER_SUFFIXES = setOf(
+  'and the for new veg usp per all box can tub pcs net buy usa cfu',
+);
 export const LINKS = setOf('of ip bp pa no in by to');
