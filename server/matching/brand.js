@@ -71,7 +71,9 @@ export function leadingBrand(tokens, { isNamed = false } = {}) {
   let next = last + 1;
   while (next < tokens.length) {
     const again = listedAt(tokens, isBreak(tokens[next]) ? next + 1 : next);
+    const maker = phraseAt(MAKER_TREE, tokens, next);
     if (again?.id === id) next = again.last + 1;
+    else if (maker) next = maker.last + 1;
     else if (SUFFIXES.has(tokens[next].text)) suffixes.push(tokens[next++].text.replace(/s$/, ''));
     else if (
       tokens[next].text === 'and' &&

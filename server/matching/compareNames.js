@@ -4,6 +4,7 @@ import { against, conflict, doubt, isIn, list } from './findings.js';
 import { isNaming, isNutrient, isStrong, isTaste } from './name.js';
 import { missingFrom, sharedBy } from './nameWords.js';
 import {
+  addsOnlyItsKind,
   followsFromStrength,
   goesWithoutSaying,
   namesItsKind,
@@ -15,7 +16,8 @@ function addedBy(a, b, shared) {
   const added = missingFrom(b, a).filter(
     (term) => !followsFromStrength(term, a, b) && !goesWithoutSaying(term, a, b, shared),
   );
-  return spellsOutFormula(added, a, b, shared) ? added.filter((term) => !isNutrient(term)) : added;
+  const isSpeltOut = spellsOutFormula(added, a, b, shared) || addsOnlyItsKind(added, b);
+  return isSpeltOut ? added.filter((term) => !isNutrient(term)) : added;
 }
 
 /** What stands between the names of two listings of one brand: a finding, or null. */

@@ -1,6 +1,6 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
 import { isStrong } from './name.js';
-import { shareStrength } from './strength.js';
+import { areOneLiquid } from './unsaid.js';
 import { BRANDS_FOR_MEN } from './vocabulary/brands.js';
 import { setOf } from './vocabulary/list.js';
 
@@ -63,13 +63,11 @@ export function compareTraits(a, b) {
 export const audiencesOf = ({ name, labels, told }) =>
   inGroup([...name, ...labels, ...told], 'audience');
 
-/** Drops of one strength are for infants whether or not the title says so. */
-const areOneDrops = (a, b) =>
-  shareStrength(a, b) && [a, b].every(({ form }) => form.textures.includes('drops'));
-
 /** A cream with no name of its own may come in a second line for men, unless its brand is for men. */
 const isPlainCosmetic = ({ isForSkin, name, brand }) =>
-  isForSkin && !name.some(isStrong) && !BRANDS_FOR_MEN.has(brand);
+  isForSkin &&
+  !name.some((term) => isStrong(term) || term.word === 'beard') &&
+  !BRANDS_FOR_MEN.has(brand);
 
 export function compareAudiences(a, b) {
   const [ours, theirs] = [audiencesOf(a), audiencesOf(b)];
@@ -82,7 +80,7 @@ export function compareAudiences(a, b) {
   const stated = [...ours, ...theirs];
   if (new Set(stated.map(({ word }) => word)).size !== 1) return null;
   const says = (kinds) => [...a.words, ...b.words].some((word) => kinds.has(word));
-  if (isYoung(stated[0]) && (areOneDrops(a, b) || (a.age && a.age === b.age))) return null;
+  if (isYoung(stated[0]) && (areOneLiquid(a, b) || (a.age && a.age === b.age))) return null;
   const matters = isYoung(stated[0])
     ? !says(FAMILY_DRINKS) || Boolean(a.form.dose || b.form.dose)
     : says(SOLD_BY_AUDIENCE) ||

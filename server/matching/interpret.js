@@ -22,7 +22,7 @@ const LONGEST_FORM_AS_SUFFIX = 4;
 function isPlus(before, sign, after) {
   if (before?.amount?.type === 'bare') return after?.term.kind === 'form';
   if (before && (!isWord(before) || before.amount || before.text === 'pa')) return false;
-  if (isEdge(after) || after.term.kind === 'form') {
+  if (isEdge(after) || after.term.kind === 'form' || after.text.endsWith('-free')) {
     return before?.term.kind !== 'form' || sign.glued;
   }
   const endsName = !before || before.term.kind === 'coined' || before.term.kind === 'variant';

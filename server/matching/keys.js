@@ -1,11 +1,12 @@
 import { stemOf } from './lexicon.js';
 import { drugOf, isOwnName, isStrong } from './name.js';
 import { remember } from './remember.js';
+import { KINDS_OF_TRADE_NAMES } from './vocabulary/ingredients.js';
 import { MILLIGRAMS } from './vocabulary/units.js';
 
 const MOST_EXTRA_WORDS = 6;
 const MOST_FIGURES = 3;
-const OFTEN_UNSAID = new Set(['protein', 'whey', 'unflavoured', 'tea', 'spf']);
+const OFTEN_UNSAID = new Set([...KINDS_OF_TRADE_NAMES, 'whey', 'unflavoured', 'tea', 'spf']);
 
 /**
  * A sum over letters, so that neither the order of words nor the spaces between them count. Nor do

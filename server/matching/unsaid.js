@@ -1,5 +1,5 @@
 /* Words that one title may have and another lack, though both mean one product. */
-import { drugOf, isActive, isNutrient, isOwnName, isStrong, isTaste } from './name.js';
+import { drugOf, isActive, isNaming, isNutrient, isOwnName, isStrong, isTaste } from './name.js';
 import { missingFrom } from './nameWords.js';
 import { shareStrength } from './strength.js';
 import { BRANDS_FOR_MEN } from './vocabulary/brands.js';
@@ -44,6 +44,11 @@ export function spellsOutFormula(added, a, b, shared) {
   );
 }
 
+/** A liquid medicine of one strength is for children whether or not the title says so. */
+export const areOneLiquid = (a, b) =>
+  shareStrength(a, b) &&
+  [a, b].every(({ form }) => form.textures.some((word) => /^(drops|syrup|suspension)$/.test(word)));
+
 /** For each word, when a shopper assumes it of a product with the `shared` name. */
 const ASSUMED = new Map(
   Object.entries({
@@ -66,6 +71,8 @@ const ASSUMED = new Map(
     'fragrance-free': (a, b) => [a, b].every(({ form }) => form.uses.includes('serum')),
     lubricant: (a, b, shared) => shared.some(({ word }) => word === 'eye'),
     tea: (a, b) => [a, b].some(({ form }) => form.portion === 'tea-bag'),
+    paediatric: areOneLiquid,
+    organic: (a) => a.brand.includes('organic'),
     spf: (a, b) => Boolean(a.spf || b.spf),
   }),
 );
@@ -75,6 +82,15 @@ const hasOwnName = ({ isTradeName }, shared) => isTradeName || shared.some(isOwn
 /** Whether a word is what a shopper assumes of a product with the `shared` name. */
 export const goesWithoutSaying = ({ word }, a, b, shared) =>
   Boolean(ASSUMED.get(word)?.(a, b, shared));
+
+/** A title that gives no name beside its brand shows the brand to be one product's name. */
+const isNamedByBrand = ({ isRange, name }) => !isRange && name.every(isTaste);
+
+/** Whether the words that `a` adds only say what kind of thing `b` is: "Zorvex Probiotic". */
+export const addsOnlyItsKind = (added, b) =>
+  isNamedByBrand(b) &&
+  added.filter(isNaming).length === 1 &&
+  added.some(({ word }) => ingredients.KINDS_OF_TRADE_NAMES.has(word));
 
 /** Whether a word only says what kind of thing a product with a name of its own is. */
 export const namesItsKind = ({ word }, a, shared) =>

@@ -1,5 +1,11 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ['Zorvex Probiotic Supplement Strip Of 4 Capsules', "Zorvex Capsules 4's"],
+  ['Zorvex Depigmenting Cream 30gm', 'Zorvex New Improved Cream 30gm'],
+  ['Zorvex Abbott Antifungal Soap Wrap Of 100 G', 'Zorvex Soap 100gm'],
+  ['Zorvex 250mg Paediatric Suspension 60 ml', 'Zorvex 250 Suspension 60ml'],
+  ["Zorvex UC + Gluten Free Tablet 10's", 'Zorvex Uc Plus Strip Of 10 Tablets'],
+  ['Dermia Beard Growth Serum For Men, 30 ml', 'Dermia Beard Growth Serum 30 ml'],
   ['Nutrivia Glucosamine Plus MSM, 30 Tablets', 'Nutrivia Glucosamine + MSM Bottle Of 30 Tablets'],
   [
     'Nutrivia Zorbix Mass Weight Gainers/Mass Gainers (3 kg, Chocolate)',

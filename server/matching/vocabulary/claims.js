@@ -24,7 +24,7 @@ export const CLAIMS = `
   specialized=specialised delicious tasty easy gentle mild safe soft=softening
   smooth=smoothing=smoothening silky deep clean=cleansing=cleaning=cleanse clear=clearing=clarifying
   purifying=purity=purifier=purify refreshing=refresh soothing=calming cooling=cool
-  moisturising=moisturizing=moisturiser=moisturizer=moisture=moisturization=moisturisation=moisturize=moisturise
+  moisturising=moisturing=moisturizing=moisturiser=moisturizer=moisture=moisturization=moisturisation=moisturize=moisturise
   hydrating=hydration=hydrate=hydrated nourishing=nourish=nourishment=nourished
   brightening=bright=brightness=brighter whitening lightening fairness=fair glow=glowing
   radiance=radiant illuminating luminous shine beauty youthful=youth
@@ -84,6 +84,7 @@ export const CLAIMS = `
   haemoglobin=hemoglobin platelet worm deworming hemorrhoid=haemorrhoid fissure gout rheumatism
   rheumatic spondylitis insomnia vertigo tension depression hca withanolide curcuminoid saponin
   fulvic bean silk cellular-energy cellular-health hematinic=haematinic sweetener=sweetner water-light zero-calorie=zero-calories
+  depigmenting=depigmentation germicide antibiotic painkiller=pain-killer
   meal-replacement thermogenic dissolve=dissolves=dissolving
   korean japanese himalayan moroccan norwegian kashmiri siberian african australian brazilian peruvian
   blood-glucose glucose-meter glucose-strip=glucose-strips cold-gel-pack
@@ -104,7 +105,7 @@ export const INDICATIONS = setOf(`
   antigas antimicrobial antiallergic antipyretic injury swelling stiffness spasm cramp bodyache
   toothache migraine congestion blocked phlegm eczema psoriasis lice worm deworming hemorrhoid
   fissure arthritis lactation haemoglobin anaemia ulcer hyperacidity diarrhoea nausea colic
-  hematinic sweetener cellular-energy
+  hematinic sweetener cellular-energy depigmenting germicide antibiotic painkiller stretch-mark
 `);
 
 /** Of those, the kinds of drug. A bare symptom may name another tablet, as in "Solvin Cough". */
@@ -116,7 +117,7 @@ export const DRUG_KINDS = setOf(`
 /** Parts of such a claim. One alone may name a line, as in "Flexa Joint". */
 export const PARTS_OF_INDICATIONS = setOf(`
   joint bone muscle back knee liver kidney stomach urinary throat chest care relief health support
-  specialist treatment remedy nutrition drink pain low calorie
+  specialist treatment remedy nutrition drink pain low calorie fast instant effective
 `);
 
 /** Claims that are a line's name when a title adds just the one: "Nitraflex Burn". */

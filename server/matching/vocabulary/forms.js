@@ -17,7 +17,7 @@ export const PORTIONS = `sachet=satchet=sachets shot tea-bag=tea-bags=teabags=in
 
 /** What a product for the skin or hair does. */
 export const USES = `
-  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam=gel-moussant
+  cleanser=face-wash=facewash=facial-wash=face-cleanser=facial-cleanser=face-cleanse=wash=face-washes=cleansing-foam=facial-foam=face-foam=moussant
   body-wash=bodywash=shower-gel=shower-and-body-wash=bath-and-shower-gel=shower-cream
   hand-wash=handwash scrub=facescrub=exfoliator
   mask=masque=face-pack=facepack=facemask=mud-pack=clay-pack=tan-pack toner serum essence
@@ -91,4 +91,5 @@ export const ALSO_CALLED = new Map([
   ['toner', 'mist'],
   ['spray', 'mist'],
   ['serum', 'essence'],
+  ['oil', 'liniment'],
 ]);

@@ -122,6 +122,9 @@ export const DESCRIPTORS = setOf(`
   multivitamin protein whey chyawanprash probiotic pre-workout post-workout electrolyte ors vati isabgol
 `);
 
+/** Those that a pharmacy may add to a bare trade name. */
+export const KINDS_OF_TRADE_NAMES = setOf('multivitamin protein probiotic electrolyte');
+
 export const PLANT_PROTEINS = setOf('plant plant-protein pea soy rice yeast');
 
 export const OF_ANIMAL_ORIGIN = setOf('omega omega3 omega369 collagen');

@@ -34,7 +34,7 @@ export const PIECES = setOf(`
 export const CONTAINERS = setOf(`
   pack packs pk packet packets strip strips bottle bottles box boxes jar jars tube tubes tin tins
   set sets combo pouch pouches carton cartons can cans tub tubs bucket container vial vials bag bags
-  blister cartridge penfill pen syringe botle btl sachet bundle case
+  blister cartridge penfill pen syringe botle btl sachet bundle case wrap
 `);
 
 export const SERVINGS = setOf('serving servings serves serve scoops');

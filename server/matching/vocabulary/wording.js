@@ -54,7 +54,7 @@ export const FILLERS = `
   pharmaceutical-grade food-grade therapeutic-grade solutions formulated specially which while when
   more-than follow-up metered-dose dose disposable=dispo botle=bottel=btl stip=strp cfc-free stage added other
   color=colour properties technology usda rda highly deeply well dropper scoop dosage hours=hour=hrs mk-7
-  carat=karat buccal who-recommended informed-choice-uk phospholipid alcohol performance-series signature-series tetra-pack=tetrapack on
+  carat=karat buccal who-recommended informed-choice-uk phospholipid alcohol performance-series signature-series tetra-pack=tetrapack new-improved=new-and-improved on
 `;
 
 /** Words that follow a brand's own name, in some titles and not in others. */
