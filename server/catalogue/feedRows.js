@@ -21,7 +21,7 @@ export const listingOfRow = (row) => ({
 });
 
 /** The columns of a row that say where the grouping has placed it. */
-export function placementColumns({ entry, linked, doubts }) {
+export function placementColumns({ entry, linked, wordsApart = 0, doubts }) {
   const doubted = doubts.map((doubt) => ({
     productId: doubt.entry.product.id,
     reason: doubt.reason,
@@ -29,6 +29,7 @@ export function placementColumns({ entry, linked, doubts }) {
   return {
     product_id: entry?.product.id ?? null,
     linked: linked ? 1 : 0,
+    words_apart: wordsApart,
     doubts: doubted.length > 0 ? JSON.stringify(doubted) : null,
   };
 }
@@ -55,7 +56,7 @@ async function vettedRows(db, productIds, columns) {
   return rows;
 }
 
-const PRICE_COLUMNS = ['in_stock', 'pins', 'fetched_at'];
+const PRICE_COLUMNS = ['words_apart', 'in_stock', 'pins', 'fetched_at'];
 const OFFER_COLUMNS = [...PRICE_COLUMNS, 'title', 'url', 'fee', 'delivery_text'];
 
 /** With `pricesOnly`, the title, link, fee and delivery time are left out. */
@@ -70,6 +71,7 @@ export async function readFeedRows(db, productIds, { pricesOnly } = {}) {
     mrp: row.mrp,
     held: row.held,
     linked: row.linked === 1,
+    wordsApart: row.words_apart,
     inStock: row.in_stock === 1,
     pins: readPins(row.pins),
     fetchedAt: row.fetched_at,

@@ -46,9 +46,15 @@ export function createGrouping(mirror) {
       const codes = owners.includes(entry)
         ? listing.barcodes.filter((code) => ownerOf(code) === entry)
         : [];
-      const { verdict, reason } = compareWithEntry(mirror, parts, entry, codes, unsaved.get(entry));
+      const { verdict, ...found } = compareWithEntry(
+        mirror,
+        parts,
+        entry,
+        codes,
+        unsaved.get(entry),
+      );
       if (unlinked.has(entry)) weighed.overruled ||= verdict === 'same';
-      else weighed[verdict]?.push({ entry, reason, byBarcode: codes.length > 0 });
+      else weighed[verdict]?.push({ entry, ...found, byBarcode: codes.length > 0 });
     }
     return weighed;
   }
@@ -136,7 +142,8 @@ export function createGrouping(mirror) {
       learnWords(chosen, [listing.title]);
       admit(chosen, storeId, listing, parts);
       const joined = { keys, products: products.length, unsaved: unsaved.get(chosen) };
-      return { entry: chosen, doubts: [], joined };
+      const { wordsApart } = matches.find(({ entry }) => entry === chosen);
+      return { entry: chosen, doubts: [], wordsApart, joined };
     }
 
     const reasonOf = ({ reason }) => (matches.length > 1 ? AMBIGUOUS : reason);
@@ -168,7 +175,7 @@ export function createGrouping(mirror) {
     },
 
     /**
-     * `{ entry, doubts, linked, joined }`. `doubts` are `{ entry, reason }` for products that the
+     * `{ entry, doubts, linked, wordsApart, joined }`. `doubts` are `{ entry, reason }` for products that the
      * listing may be. `joined` is set if it matched a product made from another listing. `entry`
      * is missing only if the operator unlinked the listing from its own product.
      */

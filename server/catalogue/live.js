@@ -10,7 +10,7 @@ import { barcodeRow, createGrouping } from './grouping.js';
 import { memberOf, memberToRow } from './members.js';
 import { settleFeedRows } from './settle.js';
 import { listingText, plainText } from './text.js';
-import { compareWithEntry, rivalOf } from './verdicts.js';
+import { compareWithEntry, nearestOnly, rivalOf } from './verdicts.js';
 
 const REVIEW_KEPT_MS = 30 * DAY_MS;
 const MAX_REVIEWS_AN_ANSWER = 5;
@@ -85,7 +85,7 @@ export function createLiveMatching(mirror) {
 
   function verdictOn(entry, storeId, listing, parts) {
     const { linked, unlinked } = decisions.about(storeId, listing);
-    if (linked) return { verdict: linked === entry ? 'same' : 'different' };
+    if (linked) return { verdict: linked === entry ? 'same' : 'different', wordsApart: 0 };
     if (unlinked.has(entry)) return { verdict: 'different' };
     const codes = listing.barcodes.filter((code) => shelf.barcodeOwner(code) === entry);
     const result = compareWithEntry(mirror, parts, entry, codes, unsavedOf(entry));
@@ -129,10 +129,11 @@ export function createLiveMatching(mirror) {
       const judged = listings.map((original) => {
         const listing = asCatalogued(original);
         const parts = readListing(listing);
-        const { verdict, reason } = verdictOn(entry, storeId, listing, parts);
+        const found = verdictOn(entry, storeId, listing, parts);
         const member =
-          verdict === 'same' && admit(entry, storeId, listing, parts, keepText ? saving : passing);
-        return { original, listing, kind: 'unsure', verdict, reason, member };
+          found.verdict === 'same' &&
+          admit(entry, storeId, listing, parts, keepText ? saving : passing);
+        return { original, listing, kind: 'unsure', ...found, member };
       });
       const same = judged.filter(({ verdict }) => verdict === 'same');
       const unsure = judged.filter(({ verdict }) => verdict === 'unsure');
@@ -146,7 +147,7 @@ export function createLiveMatching(mirror) {
         if (draftSize(draft) > 0) await commitChange(db, draft, { minor: true });
       }
       return {
-        same: same.map(({ original }) => original),
+        same: nearestOnly(same).map(({ original }) => original),
         unsure: unsure.map(({ original }) => original),
       };
     },

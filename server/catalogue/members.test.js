@@ -92,6 +92,14 @@ test('a barcode does not bring conflicting listings together', async (t) => {
   assert.deepEqual(await shop.offers(id), ['apollo 3000', 'netmeds 3000']);
 });
 
+test("of a store's live matches, only those with the nearest name are offers", async (t) => {
+  const plain = 'Dermia Zorbix Foaming Cleanser 100 g';
+  const other = 'Dermia Zorbix Brightening Foaming Cleanser 100 g';
+  const { catalogue, product } = await shopWithPlain(t, plain);
+  const listings = [other, plain, `${plain} Tube`].map((title) => liveListing(title, title));
+  assert.deepEqual((await catalogue.judge(product, 'zepto', listings)).same, listings.slice(1));
+});
+
 test('feeds and live answers veto each other', async (t) => {
   const fed = await shopWithPlain(t);
   await fed.load({ 'netmeds.csv': feed('jar', JAR) });

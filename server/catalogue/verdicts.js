@@ -1,4 +1,10 @@
-import { areOtherPacks, compareListings, detailsOf, readListing } from '../matching/index.js';
+import {
+  areOtherPacks,
+  compareListings,
+  detailsOf,
+  readListing,
+  wordsApart,
+} from '../matching/index.js';
 import { isConflict } from './decisions.js';
 import { matchKeys } from './entries.js';
 
@@ -11,6 +17,7 @@ const vetoBy = ({ id, source }) => ({
 /**
  * The matcher's word on a listing and a product's own description, unless one of the product's
  * members vetoes the match. `sharedCodes` are barcodes that the listing and the product both have.
+ * A match also has its `wordsApart`.
  */
 export function compareWithEntry({ shelf, members }, parts, entry, sharedCodes = [], unsaved) {
   const described =
@@ -21,8 +28,16 @@ export function compareWithEntry({ shelf, members }, parts, entry, sharedCodes =
   if (result.verdict === 'unsure' && areOtherPacks(parts, described)) {
     return { ...result, verdict: 'different' };
   }
-  const veto = result.verdict === 'same' && members.vetoOf(entry, parts, unsaved);
-  return veto ? vetoBy(veto) : result;
+  if (result.verdict !== 'same') return result;
+  const veto = members.vetoOf(entry, parts, unsaved);
+  if (veto) return vetoBy(veto);
+  return { ...result, wordsApart: sharedCodes.length > 0 ? 0 : wordsApart(parts, described) };
+}
+
+/** Of one store's matches for a product, those whose names are nearest to the product's. */
+export function nearestOnly(matches) {
+  const least = matches.reduce((fewest, match) => Math.min(fewest, match.wordsApart), Infinity);
+  return matches.filter((match) => match.wordsApart === least);
 }
 
 /** How many details only one of two listings states. */

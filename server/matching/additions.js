@@ -1,5 +1,6 @@
 /* What follows "with" or "for" mostly describes a product, but sometimes names another one. */
-import { isActive, isPackAmount } from './name.js';
+import { isPackAmount } from './name.js';
+import { isActive } from './terms.js';
 import { BLENDS, CLASSICAL, ENRICHMENTS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 

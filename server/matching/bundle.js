@@ -1,4 +1,5 @@
-import { isPackAmount, isStrong } from './name.js';
+import { isPackAmount } from './name.js';
+import { isStrong } from './terms.js';
 import { isBreak, isWord } from './tokens.js';
 import { setOf } from './vocabulary/list.js';
 

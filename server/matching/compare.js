@@ -3,6 +3,7 @@ import { compareAudiences, compareTraits } from './compareTraits.js';
 import { compareWording } from './compareWording.js';
 import { conflict, doubt, versus } from './findings.js';
 import { compareForms, describeForm } from './form.js';
+import { missingFrom } from './nameWords.js';
 import { comparePacks } from './pack.js';
 import { describePack } from './packSize.js';
 import { compareFigures, describeFigures } from './strength.js';
@@ -25,6 +26,15 @@ function alignBrands(a, b) {
   const viaTheirs = b.unprefixed?.brand === a.brand;
   if (viaOurs === viaTheirs) return null;
   return viaOurs ? [a.unprefixed, b] : [a, b.unprefixed];
+}
+
+/**
+ * How many words of their names two matching listings do not share. Where a store has several
+ * matches, those further off are more likely its other lines: "Deep Clean Brightening".
+ */
+export function wordsApart(first, second) {
+  const [a, b] = alignBrands(first, second) ?? [first, second];
+  return missingFrom(a, b).length + missingFrom(b, a).length;
 }
 
 function compareBundles(a, b) {

@@ -1,5 +1,5 @@
 import { against, doubt, list } from './findings.js';
-import { isActive, isStrong } from './name.js';
+import { isActive, isStrong } from './terms.js';
 import * as claims from './vocabulary/claims.js';
 
 const isBare = ({ name, labels, asides }) => name.length + labels.length + asides.length === 0;

@@ -1,6 +1,6 @@
 /* What follows two names that agree: short labels, and the description. */
 import { against, doubt, list } from './findings.js';
-import { isActive, isNaming, isStrong } from './name.js';
+import { isActive, isNaming, isStrong } from './terms.js';
 import { shareStrength } from './strength.js';
 import { goesWithoutSaying } from './unsaid.js';
 import { COMMONPLACES, PURPOSES } from './vocabulary/claims.js';

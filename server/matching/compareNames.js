@@ -1,7 +1,7 @@
 import { compareClaims } from './compareClaims.js';
 import { compareDescriptions, compareLabels } from './compareLabels.js';
 import { against, conflict, doubt, isIn, list } from './findings.js';
-import { isNaming, isNutrient, isStrong, isTaste } from './name.js';
+import { isNaming, isNutrient, isStrong, isTaste } from './terms.js';
 import { missingFrom, sharedBy } from './nameWords.js';
 import {
   addsOnlyItsKind,

@@ -1,5 +1,5 @@
 import { against, conflict, doubt, isIn, list } from './findings.js';
-import { isStrong } from './name.js';
+import { isStrong } from './terms.js';
 import { areOneLiquid } from './unsaid.js';
 import { BRANDS_FOR_MEN } from './vocabulary/brands.js';
 import { setOf } from './vocabulary/list.js';

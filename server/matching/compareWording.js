@@ -1,7 +1,7 @@
 /* Stores write a range from one template, so a word swapped in like titles tells two products apart. */
 import { against, doubt } from './findings.js';
 import { termOf } from './lexicon.js';
-import { isNutrient } from './name.js';
+import { isNutrient } from './terms.js';
 import { missingFrom } from './nameWords.js';
 import { isWord } from './tokens.js';
 import { PURPOSES } from './vocabulary/claims.js';

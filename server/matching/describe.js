@@ -1,5 +1,6 @@
 import { compareListings } from './compare.js';
-import { isPackAmount, isStrong } from './name.js';
+import { isPackAmount } from './name.js';
+import { isStrong } from './terms.js';
 import { describePack, quantityOf } from './packSize.js';
 import { analyse, readListing } from './read.js';
 import { isBreak, isWord } from './tokens.js';

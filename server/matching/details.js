@@ -1,6 +1,6 @@
 import { compareListings } from './compare.js';
 import { audiencesOf } from './compareTraits.js';
-import { isNaming } from './name.js';
+import { isNaming } from './terms.js';
 import { comparePacks } from './pack.js';
 
 /** "jar", "refill" or undefined. */

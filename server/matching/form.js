@@ -1,5 +1,5 @@
 import { termOf } from './lexicon.js';
-import { isTaste } from './name.js';
+import { isTaste } from './terms.js';
 import { comparePacks } from './pack.js';
 import { shareStrength } from './strength.js';
 import {

@@ -1,5 +1,5 @@
 export { classifyListing } from './classify.js';
-export { compareListings } from './compare.js';
+export { compareListings, wordsApart } from './compare.js';
 export { describeListing, storeQuery } from './describe.js';
 export { areAtOdds, areOtherPacks, detailsOf, saysMore } from './details.js';
 export { blockingKeys } from './keys.js';

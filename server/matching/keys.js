@@ -1,5 +1,6 @@
 import { stemOf } from './lexicon.js';
-import { drugOf, isOwnName, isStrong } from './name.js';
+import { drugOf } from './name.js';
+import { isOwnName, isStrong } from './terms.js';
 import { remember } from './remember.js';
 import { KINDS_OF_TRADE_NAMES } from './vocabulary/ingredients.js';
 import { MILLIGRAMS } from './vocabulary/units.js';

@@ -1,4 +1,5 @@
 import { interpret } from './interpret.js';
+import { isActive, isStrong, isTaste } from './terms.js';
 import { isBreak } from './tokens.js';
 import { setOf } from './vocabulary/list.js';
 import { PRAISE, RELEASES } from './vocabulary/variants.js';
@@ -8,16 +9,10 @@ const RELEASED = setOf(RELEASES);
 const PACK_AMOUNTS = new Set(['measure', 'count', 'times', 'servings']);
 const NAMING_KINDS = new Set(['coined', 'ingredient', 'variant', 'claim']);
 const LISTING_CONNECTORS = new Set(['with', 'no', 'without', 'free-from']);
-const NUTRIENT_GROUPS = setOf('vitamins minerals fitness protein');
 const LONGEST_LABEL = 4;
 const LONGEST_CONTINUATION = 8;
 
 export const isPackAmount = (token) => PACK_AMOUNTS.has(token?.amount?.type);
-export const isStrong = ({ kind }) => kind === 'coined' || kind === 'ingredient';
-
-export const isNaming = ({ kind }) => kind !== 'claim' && kind !== 'trait';
-export const isOwnName = ({ kind, word }) =>
-  kind === 'coined' || (kind === 'variant' && word.length === 2);
 
 /** The drug or vitamin that is all of a name. A bare "D3" is left out: it may be a suffix. */
 export function drugOf({ name, spellsOutVitamin }) {
@@ -26,11 +21,6 @@ export function drugOf({ name, spellsOutVitamin }) {
     term?.group === 'medicines' || (spellsOutVitamin && term?.word.startsWith('vitamin-'));
   return isDrug && !other ? term : undefined;
 }
-
-export const isTaste = ({ group }) => group === 'flavour' || group === 'taste';
-export const isActive = (term) => term.kind === 'ingredient' && !isTaste(term);
-
-export const isNutrient = ({ group }) => NUTRIENT_GROUPS.has(group);
 
 const isFigure = (token) => token.amount?.type === 'bare' || token.amount?.type === 'strength';
 const isForm = (token) => token.term.kind === 'form';

@@ -12,7 +12,8 @@ import {
 import { readBundle } from './bundle.js';
 import { wordingOf } from './compareWording.js';
 import { isForSkin, readCreamAsTaste, readForm } from './form.js';
-import { isActive, placeWords } from './name.js';
+import { placeWords } from './name.js';
+import { isActive } from './terms.js';
 import { readPack, readPackField } from './pack.js';
 import { sortWords } from './sortWords.js';
 import { mayOmitStrength, readFigures } from './strength.js';

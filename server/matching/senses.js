@@ -1,12 +1,11 @@
 import { lookUp, termOf } from './lexicon.js';
+import { isActive } from './terms.js';
 import { isEdge } from './tokens.js';
 import { OF_ANIMAL_ORIGIN } from './vocabulary/ingredients.js';
 
 const listed = (text) => lookUp(text).term;
 const lineWord = (word) => termOf(word, 'variant', 'line');
 const isTexture = (token) => token?.term.group === 'texture';
-const isActive = (token) =>
-  token?.term.kind === 'ingredient' && !/taste|flavour/.test(token.term.group);
 const has = (tokens, word) => tokens.some(({ term }) => term.word === word);
 
 /** "Neem Pack, 50 g". */
@@ -49,7 +48,8 @@ const sumOfPacks = ({ before, tokens }) =>
   listed('net');
 
 /** "Glucosamine Plus MSM". */
-const conjunction = ({ before, after }) => isActive(before) && isActive(after) && listed('and');
+const conjunction = ({ before, after }) =>
+  [before, after].every((token) => token && isActive(token.term)) && listed('and');
 
 /**
  * Words with a second sense that their neighbours show. Each entry gives the term for that sense,

@@ -1,6 +1,6 @@
 import { FORMULAS, OWN_LINES } from './brand.js';
 import { termOf } from './lexicon.js';
-import { isStrong } from './name.js';
+import { isStrong } from './terms.js';
 import { isWord } from './tokens.js';
 import { SOURCES } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';

@@ -1,4 +1,4 @@
-import { isActive } from './name.js';
+import { isActive } from './terms.js';
 import { SOLD_IN_ONE_STRENGTH, USUAL_MILLIGRAMS } from './vocabulary/ingredients.js';
 import { setOf } from './vocabulary/list.js';
 import { MILLIGRAMS } from './vocabulary/units.js';

@@ -1,5 +1,6 @@
 /* Words that one title may have and another lack, though both mean one product. */
-import { drugOf, isActive, isNaming, isNutrient, isOwnName, isStrong, isTaste } from './name.js';
+import { drugOf } from './name.js';
+import { isActive, isNaming, isNutrient, isOwnName, isStrong, isTaste } from './terms.js';
 import { missingFrom } from './nameWords.js';
 import { shareStrength } from './strength.js';
 import { BRANDS_FOR_MEN } from './vocabulary/brands.js';

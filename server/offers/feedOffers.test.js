@@ -67,6 +67,24 @@ test('a row holds at the PINs it names, and a quick store only where it delivers
   assert.deepEqual([statuses.zepto, statuses.blinkit], ['not_served', 'link_only']);
 });
 
+test("a store's cheaper listing with a word more does not stand in for the exact one", async (t) => {
+  const plain = 'Dermia Zorbix Foaming Cleanser 100 g';
+  const other = 'Dermia Zorbix Brightening Foaming Cleanser 100 g';
+  const server = await serverWithFeed(t, [
+    'store,title,price',
+    `apollo,${plain},300`,
+    `netmeds,${other},250`,
+    `netmeds,${plain},290`,
+  ]);
+  const { items } = await server.get('/products/search?q=zorbix&pin=560001');
+  const { offers } = await server.compare(items[0].id, '560001');
+  assert.deepEqual(columns(offers, 'storeId', 'price'), [
+    ['netmeds', 290],
+    ['apollo', 300],
+  ]);
+  assert.equal(items[0].lowestPrice, 290);
+});
+
 test('an old row stands below current ones, with its true age', async (t) => {
   const captured = new Date(Date.now() - 3 * DAY_MS).toISOString();
   const server = await serverWithFeed(t, [

@@ -1,6 +1,7 @@
 import { etaAt } from '../../rules/eta.js';
 import { OFFER_FRESH_MS } from '../../rules/offers.js';
 import { DAY_MS } from '../../rules/time.js';
+import { nearestOnly } from '../catalogue/verdicts.js';
 import { pinArea } from './areas.js';
 
 /** The moment at which a record (a live answer or a feed row) turns stale. */
@@ -71,7 +72,7 @@ function fromFeed({ store, reaches }, rows, row, isFed) {
  */
 export function recall(standing, known, { pin, fedStores, now }) {
   const { store, area, reaches, decided, estimated, said } = standing;
-  const rows = known.feed.filter((row) => row.storeId === store.id);
+  const rows = nearestOnly(known.feed.filter((row) => row.storeId === store.id));
   const row = feedRowFor(rows, pin, reaches, now);
   if (!store.connected) {
     return { settled: true, finding: fromFeed(standing, rows, row, fedStores.has(store.id)) };

@@ -31,6 +31,8 @@ export async function up(db) {
     table.bigint('fetched_at').notNullable();
     // The operator has linked the row to its product, which vouches for its price too.
     table.integer('linked').notNullable();
+    // How many words of its name differ from the product's. A store's nearest rows are its offers.
+    table.integer('words_apart').notNullable();
     // JSON: the products that the row may be, as [{ productId, reason }].
     table.text('doubts');
     table.primary(['feed_id', 'position']);

@@ -10,10 +10,10 @@ CREATE TABLE `decisions` (`change_id` integer not null, `position` integer not n
 INSERT INTO "decisions" VALUES(2,1,'apollo','A3','dolo-500-tablet-15',1,'Quabrex 650 Tablet 15s',NULL,NULL,1799227089191);
 CREATE TABLE `feed_files` (`hash` text, `first_imported_at` bigint not null, primary key (`hash`));
 INSERT INTO "feed_files" VALUES('81130de5feba9b09d25f2eedf5c01df85035295b1adbe2c5d387c0772a830da3',1799227087612);
-CREATE TABLE `feed_rows` (`feed_id` integer not null, `position` integer not null, `product_id` text, `listing_id` text not null, `title` text not null, `brand` text, `pack` text, `barcode` text, `category_id` text not null, `is_medicine` integer not null, `price` integer not null, `mrp` integer, `fee` integer, `in_stock` integer not null, `url` text, `pins` text, `delivery_text` text, `fetched_at` bigint not null, `linked` integer not null, `doubts` text, primary key (`feed_id`, `position`));
-INSERT INTO "feed_rows" VALUES(1,0,'dolo-650-tablet-15','A1','Dolo 650 Tablet 15s',NULL,NULL,NULL,'medicines',1,3015,3350,NULL,1,NULL,'560',NULL,1799087400000,0,NULL);
-INSERT INTO "feed_rows" VALUES(1,1,'dolo-500-tablet-15','A3','Quabrex 650 Tablet 15s',NULL,NULL,NULL,'medicines',1,1400,NULL,NULL,1,NULL,NULL,NULL,1799087400000,1,NULL);
-INSERT INTO "feed_rows" VALUES(1,2,'zentorin-20-tablet-10-tablets-0fac8204aa','A2','Zentorin 20 Tablet 10s',NULL,NULL,NULL,'medicines',1,9000,NULL,NULL,1,NULL,NULL,NULL,1799087400000,0,NULL);
+CREATE TABLE `feed_rows` (`feed_id` integer not null, `position` integer not null, `product_id` text, `listing_id` text not null, `title` text not null, `brand` text, `pack` text, `barcode` text, `category_id` text not null, `is_medicine` integer not null, `price` integer not null, `mrp` integer, `fee` integer, `in_stock` integer not null, `url` text, `pins` text, `delivery_text` text, `fetched_at` bigint not null, `linked` integer not null, `words_apart` integer not null, `doubts` text, primary key (`feed_id`, `position`));
+INSERT INTO "feed_rows" VALUES(1,0,'dolo-650-tablet-15','A1','Dolo 650 Tablet 15s',NULL,NULL,NULL,'medicines',1,3015,3350,NULL,1,NULL,'560',NULL,1799087400000,0,0,NULL);
+INSERT INTO "feed_rows" VALUES(1,1,'dolo-500-tablet-15','A3','Quabrex 650 Tablet 15s',NULL,NULL,NULL,'medicines',1,1400,NULL,NULL,1,NULL,NULL,NULL,1799087400000,1,0,NULL);
+INSERT INTO "feed_rows" VALUES(1,2,'zentorin-20-tablet-10-tablets-0fac8204aa','A2','Zentorin 20 Tablet 10s',NULL,NULL,NULL,'medicines',1,9000,NULL,NULL,1,NULL,NULL,NULL,1799087400000,0,0,NULL);
 CREATE TABLE `feeds` (`id` integer not null primary key autoincrement, `change_id` integer not null, `store_id` text not null, `state` text not null, `content` text not null, `row_count` integer not null);
 INSERT INTO "feeds" VALUES(1,1,'apollo','current','dc6eecee 13415 81130de5feba9b09d25f2eedf5c01df85035295b1adbe2c5d387c0772a830da3',3);
 CREATE TABLE `guide_salts` (`day` integer, `salt` text not null, primary key (`day`));
