@@ -9,7 +9,6 @@ const NOT_A_STRENGTH = new Set(['off', 'extra', 'free', 'more', 'natural', 'pure
 const MOST_CONTAINERS = 24;
 const DESCRIBING = new Set(['ingredient', 'claim', 'filler']);
 
-const isQuantifier = ({ text }) => text === 'of' || text === '100' || text === '%';
 const isCountable = (token) => token?.term.group === 'dose' || token?.term.group === 'portion';
 
 /** In "Oflox 200 OZ Tablet" and "Telma 40 CT Tablet" the letters are a suffix, not a unit. */
@@ -43,8 +42,10 @@ function readMeasure(tokens, at, earlier) {
   if ((lead === '/' && earlier?.type === 'strength' && value <= 15) || lead === 'per') {
     return amountOf('per', value, unit, at - 1, to);
   }
+  const after = tokens[to + 1];
   // "3 g of 100% creatine".
-  const subject = tokens.slice(to + 1, to + 5).find((token) => !isQuantifier(token));
+  const subject =
+    after?.text === 'of' ? tokens[to + (tokens[to + 3]?.text === '%' ? 4 : 2)] : after;
   const mostInServing = subject?.text.startsWith('carb') ? 300 : 99;
   if (unit === 'g' && value <= mostInServing && units.PER_SERVING.has(subject?.text)) {
     return amountOf(subject.text === 'protein' ? 'protein' : 'noise', value, unit, at, to);

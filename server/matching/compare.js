@@ -45,6 +45,10 @@ function compareBundles(a, b) {
   return isEqual ? null : doubt('the bundles are worded differently');
 }
 
+/** "Naturals" only lengthens a brand's name, but after a medicine's it names another product. */
+const isNaturalLine = (a, b) =>
+  a.isMedicine && b.isMedicine && a.suffixes.includes('natural') && !b.suffixes.includes('natural');
+
 function compareStated(a, b) {
   if (a.spf && b.spf && a.spf !== b.spf) {
     return conflict(`SPF ${versus(a.spf, b.spf)}`);
@@ -58,13 +62,7 @@ function compareStated(a, b) {
   if (a.age && b.age && a.age !== b.age) {
     return doubt(`age: ${versus(a.age, b.age)}`);
   }
-  if (
-    a.isMedicine &&
-    b.isMedicine &&
-    a.suffixes.includes('natural') !== b.suffixes.includes('natural')
-  ) {
-    return doubt('only one is the natural line');
-  }
+  if (isNaturalLine(a, b) || isNaturalLine(b, a)) return doubt('only one is the natural line');
   const areTwoHouses =
     a.suffixes.length > 0 &&
     b.suffixes.length > 0 &&

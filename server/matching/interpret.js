@@ -87,7 +87,8 @@ function termInContext(tokens, at, { isForSkin, usesBars, hasSpf }) {
     const isRating = text === 'pa' && (hasSpf || after?.text === '+');
     return !isRating && isSuffix(before, token, after) && termOf(text, 'variant', 'line');
   }
-  if (term.kind === 'form' && before?.text === 'no') return termOf(`no-${term.word}`, 'claim');
+  if (term.kind === 'form' && before?.text === 'no' && !before.amount)
+    return termOf(`no-${term.word}`, 'claim');
   if (term.kind === 'form')
     return isFormAsSuffix(before, token, tokens) && termOf(text, 'variant', 'line');
   if (term.kind === 'coined') {

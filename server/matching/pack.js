@@ -29,7 +29,7 @@ function sizeOf({ type, value, unit }) {
 }
 
 /** Grams and millilitres are one scale here, because stores write either for a cream. */
-export function sameSize(a, b) {
+function sameSize(a, b) {
   if (a.counted !== b.counted && a.unit && b.unit) return false;
   if (a.exact && b.exact) return a.amount === b.amount;
   return Math.abs(a.amount - b.amount) <= CONVERSION_TOLERANCE * Math.max(a.amount, b.amount);

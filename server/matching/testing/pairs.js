@@ -1,5 +1,7 @@
 /** Pairs of our own, as "title ¦ brand ¦ pack", in the wordings that stores use. */
 export const SAME = [
+  ['Dermia Aloe Gel 50 g 100% Pure', 'Dermia Aloe Gel 50 g'],
+  ['Vedika Neem 60 No Tablets', "Vedika Neem Tablet 60's"],
   ['Zorvex Probiotic Supplement Strip Of 4 Capsules', "Zorvex Capsules 4's"],
   ['Zorvex Depigmenting Cream 30gm', 'Zorvex New Improved Cream 30gm'],
   ['Zorvex Abbott Antifungal Soap Wrap Of 100 G', 'Zorvex Soap 100gm'],

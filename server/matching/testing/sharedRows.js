@@ -15,7 +15,7 @@ function brandWord({ store, title, brand }) {
 }
 
 /** True for the third of brands that are kept out of tuning. */
-export const isSetAside = (listing) =>
+const isSetAside = (listing) =>
   createHash('sha256').update(brandWord(listing)).digest().readUInt32BE(0) % 3 === 0;
 
 export function sharedPairs() {

@@ -60,7 +60,7 @@ export const FLUIDS = setOf(`
 export const ORAL_USES = setOf('mouthwash gargle toothpaste');
 
 /** Words that show a gel to be swallowed. */
-export const SWALLOWED = setOf('antacid acidity heartburn digene gelusil');
+export const SWALLOWED = setOf('antacid acidity heartburn');
 
 export const SKIN_TEXTURES = setOf('gel cream lotion ointment balm emulsion stick talc');
 
