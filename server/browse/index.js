@@ -32,7 +32,8 @@ export function createBrowse(parts) {
 
   async function itemsOf(products, view) {
     const prices = await pricesOf(products, view);
-    return products.map((product, index) => ({ ...product, ...prices[index] }));
+    // Two spreads in one literal would take V8's slow path.
+    return products.map((product, index) => Object.assign({}, product, prices[index]));
   }
 
   async function category({ categoryId, sort, page, snapshot, place }) {

@@ -33,9 +33,9 @@ function expression(terms, spelling, { wholeWords = false, leading = false } = {
     // Single letters have no index of their own, which would slow the build by a tenth.
     if (word.length === 1) return [...starred(spelling.startsOf(word)), ...spelt(others)];
     // FTS5 reads every row of a prefix that it has no index for, but whole words only as needed.
-    const completions = spelling.completions(word);
-    const isIndexed = mark.length + word.length <= LONGEST_INDEXED_PREFIX;
-    const useStar = completions.length > (isIndexed ? 1 : MAX_COMPLETIONS);
+    const most = mark.length + word.length <= LONGEST_INDEXED_PREFIX ? 1 : MAX_COMPLETIONS;
+    const completions = spelling.completions(word, most + 1);
+    const useStar = completions.length > most;
     return [...(useStar ? starred([word]) : spelt(completions)), ...spelt(others)];
   });
   if (groups.some((group) => group.length === 0)) return undefined;

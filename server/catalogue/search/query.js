@@ -50,7 +50,7 @@ const inEnglish = (word, spelling) =>
 /** "zinco vit" as one word. It works on the text as typed, before "vit" has become "vitamin". */
 function* joined(text, spelling) {
   for (const { index, 1: first, 2: second } of text.matchAll(/\b([a-z]+) (?=([a-z]+))/gi)) {
-    if (spelling.completions((first + second).toLowerCase()).length === 0) continue;
+    if (spelling.completions((first + second).toLowerCase(), 1).length === 0) continue;
     const space = index + first.length;
     yield wordsOf(text.slice(0, space) + text.slice(space + 1));
   }

@@ -67,8 +67,14 @@ export function createSpelling() {
 
   return {
     has: (word) => known.has(word),
-    /** The known words that begin with a prefix of two letters or more. */
-    completions: (prefix) => startingLike(prefix).filter((word) => word.startsWith(prefix)),
+    /** Up to `limit` known words that begin with a prefix of two letters or more. */
+    completions(prefix, limit) {
+      const found = [];
+      for (const word of startingLike(prefix)) {
+        if (word.startsWith(prefix) && found.push(word) === limit) break;
+      }
+      return found;
+    },
     /** The two-letter beginnings of the known words that begin with this letter. */
     startsOf: (letter) =>
       [...byStart.keys()].filter((start) => start.length === 2 && start[0] === letter),
