@@ -36,7 +36,7 @@ export async function startServer(context) {
     catalogue: await context.catalogue(),
     stores: await context.stores(),
   };
-  const { db, catalogue, metrics } = parts;
+  const { db, catalogue, metrics, stores } = parts;
   const offers = await createOffers(parts);
   const browse = createBrowse({ ...parts, offers });
   const guide = createGuide({ settings: config.guide, db, catalogue, logger });
@@ -72,8 +72,9 @@ export async function startServer(context) {
     async close() {
       browse.close();
       await closeListeners();
-      offers.close();
-      await Promise.all(upkeep.map((stop) => stop()));
+      // A call that has left may hold a lease or bring a new token, so it needs the database.
+      stores.stopSending();
+      await Promise.all([offers.close(), ...upkeep.map((stop) => stop())]);
     },
   };
 }

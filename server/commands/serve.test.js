@@ -2,7 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { emptyDatabase, testDatabase } from '../testing/database.js';
 import { runCli, startServerProcess } from '../testing/serverProcess.js';
-import { DOLO, apiClient, databaseEnv, eventually, importFeed } from '../testing/testServer.js';
+import {
+  DOLO,
+  apiClient,
+  databaseEnv,
+  eventually,
+  importFeed,
+  testMarket,
+  testServer,
+} from '../testing/testServer.js';
 
 async function serve(t, options) {
   const server = await startServerProcess(options);
@@ -45,6 +53,21 @@ test('SIGTERM lets a comparison in flight finish', async (t) => {
   const last = JSON.parse((await response.text()).trim().split('\n').at(-1));
   assert.ok(last.done && last.offers.length > 0);
   assert.equal((await stopped).code, 0);
+});
+
+test("a server that stops during background calls gives Zepto's lease back", async (t) => {
+  const database = emptyDatabase();
+  const db = await testDatabase(t, database);
+  const server = await testServer(t, { market: await testMarket(t, { delayMs: 500 }), database });
+  async function holders() {
+    const row = await db('shared_records').where({ key: 'lease:zepto:store' }).first();
+    return row ? JSON.parse(row.value).line : [];
+  }
+  await server.get('/products?category=protein&pin=560001');
+  await eventually(async () => (await holders()).length > 0);
+
+  await server.stop();
+  assert.deepEqual(await holders(), []);
 });
 
 test('a server stores the words and keys that it had to work out after an upgrade', async (t) => {

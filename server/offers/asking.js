@@ -1,3 +1,4 @@
+import PQueue from 'p-queue';
 import { MINUTE_MS } from '../../rules/time.js';
 import { pinArea } from './areas.js';
 import { findListing } from './findListing.js';
@@ -18,7 +19,13 @@ function toAnswer(store, product, area, { status, listing }) {
 /** Puts questions to connected stores and files their answers. */
 export function createAsking({ catalogue, memory, metrics, logger }) {
   const inFlight = new Map();
+  const unfinished = new PQueue();
   let closed = false;
+
+  /** Wraps `work`, which may outlive the request that began it, so that `close` waits for it. */
+  function tracked(work) {
+    return (...args) => unfinished.add(() => work(...args));
+  }
 
   /** Identical questions share one call, but a shopper never waits on a background one. */
   function shared({ priority }, keyParts, work) {
@@ -31,7 +38,7 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
   }
 
   function noteFailure(store, error) {
-    // Stopping cuts off the calls that no shopper waits for, which is no fault.
+    // Stopping refuses the calls that no shopper waits for, which is no fault.
     if (closed) return;
     metrics.storeFailure(store.id, error.kind ?? 'internal');
     if (!error.kind) return logger.error({ store: store.id, err: error }, 'store question failed');
@@ -105,5 +112,10 @@ export function createAsking({ catalogue, memory, metrics, logger }) {
     return findingOf(store, local);
   }
 
-  return { ask, locate, file, noteFailure, close: () => (closed = true) };
+  function close() {
+    closed = true;
+    return unfinished.onIdle();
+  }
+
+  return { ask: tracked(ask), locate, file, noteFailure, tracked, close };
 }

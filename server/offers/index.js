@@ -95,7 +95,7 @@ export async function createOffers({ deadlineMs = DEADLINE_MS, ...given }) {
   }
 
   /** Runs `work` for one store on spare budget, if the store can be asked about the place. */
-  async function inBackground(store, place, work) {
+  const inBackground = asking.tracked(async (store, place, work) => {
     try {
       const view = await stored.view(place);
       const standing = view.standings.find((entry) => entry.store === store);
@@ -103,7 +103,7 @@ export async function createOffers({ deadlineMs = DEADLINE_MS, ...given }) {
     } catch (error) {
       asking.noteFailure(store, error);
     }
-  }
+  });
 
   /** Fetches one store's price for a product, unless it has arrived meanwhile. */
   const refresh = (store, product, place) =>
@@ -133,7 +133,9 @@ export async function createOffers({ deadlineMs = DEADLINE_MS, ...given }) {
 
   return {
     compare,
-    prepare: (...args) => prepare(...args).catch((err) => logger.error({ err }, 'set-up failed')),
+    prepare: asking.tracked((...args) =>
+      prepare(...args).catch((err) => logger.error({ err }, 'set-up failed')),
+    ),
     refresh,
     discover,
     view: stored.view,

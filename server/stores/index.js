@@ -33,6 +33,7 @@ async function connectStore(entry, settings, { db, state, origin, onCall }) {
   const connector = connect({ http, state, credentials, options, standIn: Boolean(origin) });
   return {
     route: createRoute({ connector, http, sites: entry.sites }),
+    stopSending: http.stopSending,
     close: () => Promise.all([connector.close?.(), http.close()]),
   };
 }
@@ -62,6 +63,7 @@ export async function openStores({ settings, db, origins, onCall }) {
   return {
     all,
     get: (id) => byId.get(id),
+    stopSending: () => connections.forEach(({ stopSending }) => stopSending()),
     async close() {
       await Promise.all(connections.map(({ close }) => close()));
     },

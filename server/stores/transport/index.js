@@ -156,6 +156,9 @@ export function createStoreHttp({
     /** Holds back every server's calls for `ms`, while one that went unanswered may still land. */
     rest: (ms) => pause('paused', ms),
 
+    /** Refuses every call that has not left yet. Those that have run on until `close`. */
+    stopSending: budget.close,
+
     async close() {
       budget.close();
       await wire.close();
